@@ -1,0 +1,9 @@
+import type { Unsubscribe } from '../subscription';
+
+export interface Connectivity {
+  /**
+   * Reports the current state, then every change. Being connected to a network does not mean that
+   * the server answers.
+   */
+  onChange(handler: (isConnected: boolean) => void): Unsubscribe;
+}

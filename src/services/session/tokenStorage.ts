@@ -1,0 +1,6 @@
+/** Encrypted storage for session tokens. Keys consist of letters, digits, `.`, `-` and `_`. */
+export interface TokenStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
