@@ -1,0 +1,16 @@
+//! The signed-in owner's account.
+
+mod email_address;
+mod profile;
+mod user;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use email_address::EmailAddress;
+pub use user::{Language, User, load_user};
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(profile::get_account, profile::update_account))
+}

@@ -1,0 +1,17 @@
+//! The Revoir server: the app's JSON API, the public finder pages and the background jobs.
+
+pub mod account;
+pub mod adapters;
+pub mod auth;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod live;
+pub mod mail;
+pub mod rate_limit;
+pub mod server;
+pub mod service;
+pub mod state;
+pub mod telemetry;
+pub mod text;

@@ -1,0 +1,49 @@
+//! Public routes that describe the server.
+
+use axum::extract::State;
+use serde::Serialize;
+use utoipa::ToSchema;
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use crate::error::ApiResult;
+use crate::http::Json;
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(get_service_info))
+        .routes(routes!(get_health))
+}
+
+/// The optional services that the operator has configured.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct ServiceInfo {
+    /// The origin of tag URLs, without a trailing slash.
+    public_url: String,
+    has_push: bool,
+    has_mail: bool,
+    has_flight_source: bool,
+    has_apple_sign_in: bool,
+}
+
+/// Describe the server's configured services
+#[utoipa::path(get, path = "/service", tag = "service", security(()),
+    responses((status = OK, description = "The configured services", body = ServiceInfo)))]
+async fn get_service_info(State(state): State<AppState>) -> Json<ServiceInfo> {
+    Json(ServiceInfo {
+        public_url: state.config.get_public_origin().to_owned(),
+        has_push: false,
+        has_mail: state.adapters.mailer.is_some(),
+        has_flight_source: false,
+        has_apple_sign_in: false,
+    })
+}
+
+/// Check that the database responds
+#[utoipa::path(get, path = "/health", tag = "service", security(()),
+    responses((status = OK, description = "The database responds")))]
+pub async fn get_health(State(state): State<AppState>) -> ApiResult<()> {
+    sqlx::query("SELECT 1").execute(&state.pool).await?;
+    Ok(())
+}

@@ -1,0 +1,85 @@
+use std::sync::Arc;
+
+use revoir_server::adapters::Adapters;
+use revoir_server::config::{Config, Environment};
+use revoir_server::mail::Mail;
+use revoir_server::server::Server;
+use revoir_server::state::AppState;
+use sqlx::PgPool;
+use tokio::net::TcpListener;
+use uuid::Uuid;
+
+use super::{ApiClient, TestDatabase, wait_until};
+use crate::fakes::*;
+
+/// A server inside the test's process, with its own port, database and fakes.
+pub struct TestServer {
+    /// A client without a session.
+    pub client: ApiClient,
+    pub state: AppState,
+    pub pool: PgPool,
+    pub mailer: Arc<FakeMailer>,
+    _database: TestDatabase,
+}
+
+impl TestServer {
+    pub async fn start() -> Self {
+        Self::start_with(|_, _| {}).await
+    }
+
+    /// `customize` may change the configuration and replace adapters.
+    pub async fn start_with(customize: impl FnOnce(&mut Config, &mut Adapters)) -> Self {
+        let database = TestDatabase::create().await;
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let origin = format!("http://{}", listener.local_addr().unwrap());
+
+        let mut environment = Environment::default();
+        environment.set("DATABASE_URL", &database.url);
+        environment.set("DATABASE_POOL_SIZE", "6");
+        environment.set("PUBLIC_URL", &origin);
+        environment.set("SESSION_SECRET", "test-only-session-secret-0123456789");
+        environment.set("TRUSTED_PROXY_COUNT", "1");
+        let mut config = Config::from_environment(&environment).unwrap();
+        config.database = config.database.options([("synchronous_commit", "off")]);
+
+        let mailer = Arc::new(FakeMailer::default());
+        let mut adapters = Adapters {
+            mailer: Some(mailer.clone()),
+        };
+        customize(&mut config, &mut adapters);
+
+        let server = Server::from_listener(listener, config, adapters)
+            .await
+            .unwrap();
+        let state = server.state.clone();
+        tokio::spawn(server.run());
+        Self {
+            client: ApiClient::new(&origin),
+            pool: state.pool.clone(),
+            state,
+            mailer,
+            _database: database,
+        }
+    }
+
+    /// Creates an account with a random email address and returns its client.
+    pub async fn sign_up(&self) -> ApiClient {
+        self.client
+            .sign_up_as(&format!("{}@example.com", Uuid::new_v4()))
+            .await
+    }
+
+    /// Waits until at least `count` mails are sent, and returns all of them.
+    pub async fn wait_for_mail(&self, count: usize) -> Vec<Mail> {
+        wait_until("the mail is sent", async || {
+            Some(self.mailer.get_sent_mail()).filter(|mail| mail.len() >= count)
+        })
+        .await
+    }
+}
+
+impl Drop for TestServer {
+    fn drop(&mut self) {
+        self.state.shutdown.cancel();
+    }
+}

@@ -1,0 +1,8 @@
+//! Black-box tests. Each test starts a server on its own port and PostgreSQL database.
+
+#[path = "../fakes/mod.rs"]
+mod fakes;
+mod helpers;
+
+mod openapi;
+mod sign_up;

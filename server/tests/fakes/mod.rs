@@ -1,0 +1,6 @@
+//! Fakes of outside services. Those that the dev entry also hands in are defined in `dev/`.
+
+#[path = "../../dev/fake_mailer.rs"]
+mod fake_mailer;
+
+pub use fake_mailer::FakeMailer;
