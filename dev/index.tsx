@@ -1,0 +1,13 @@
+// First, so that no module captures fetch or WebSocket before they are wrapped.
+import './device/simulatedNetwork';
+
+import { registerRootComponent } from 'expo';
+
+import { PhoneScreen } from './preview/PhoneScreen';
+import { PreviewPage } from './preview/PreviewPage';
+
+const MINIMUM_FRAMED_WINDOW_WIDTH = 800;
+
+// On a wide window PreviewPage loads this same entry in a phone-sized iframe, so that dimensions,
+// modals and sheets behave as they do on a phone.
+registerRootComponent(window.innerWidth >= MINIMUM_FRAMED_WINDOW_WIDTH ? PreviewPage : PhoneScreen);
