@@ -93,4 +93,6 @@ impl Server {
     }
 }
 
-fn spawn_background_tasks(_state: &AppState) {}
+fn spawn_background_tasks(state: &AppState) {
+    crate::jobs::spawn_workers(state);
+}
