@@ -1,5 +1,7 @@
 //! The development entry point: the real server with fakes in place of outside services.
 
+#[path = "../tests/fakes/flight_source.rs"]
+mod fake_flight_source;
 mod fake_mailer;
 
 use std::process::ExitCode;
@@ -10,15 +12,21 @@ use axum::routing::get;
 use axum::{Json, Router};
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
+use revoir_server::photos::DirectoryPhotoStore;
 use revoir_server::server::Server;
 use revoir_server::{database, telemetry};
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{AssertSqlSafe, Executor};
 use tower_http::cors::CorsLayer;
 
+use fake_flight_source::FakeFlightSource;
 use fake_mailer::FakeMailer;
 
-const DEFAULT_VARIABLES: [(&str, &str); 3] = [
+const DEFAULT_VARIABLES: [(&str, &str); 4] = [
+    (
+        "PHOTO_DIRECTORY",
+        concat!(env!("CARGO_MANIFEST_DIR"), "/../dev/.data/photos"),
+    ),
     (
         "DATABASE_URL",
         "postgres://postgres@127.0.0.1:5432/revoir_dev",
@@ -48,6 +56,8 @@ async fn run_dev_server() -> anyhow::Result<()> {
 
     let mailer = Arc::new(FakeMailer::default());
     let adapters = Adapters {
+        flight_source: Some(Arc::new(FakeFlightSource::default())),
+        photo_store: Arc::new(DirectoryPhotoStore::from_environment(&environment)?),
         mailer: Some(mailer.clone()),
     };
     let dev_routes = Router::new()

@@ -14,7 +14,7 @@ CREATE INDEX ON flights (owner_id);
 CREATE TABLE flight_items (
     flight_id uuid NOT NULL REFERENCES flights ON DELETE CASCADE,
     item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
-    linked_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+    link_order bigint GENERATED ALWAYS AS IDENTITY,
     PRIMARY KEY (flight_id, item_id)
 );
 CREATE INDEX ON flight_items (item_id);

@@ -3,11 +3,15 @@
 use std::sync::Arc;
 
 use crate::config::Environment;
+use crate::flights::{FlightSource, HttpFlightSource};
 use crate::mail::{Mailer, SmtpMailer};
+use crate::photos::{PhotoStore, create_photo_store};
 
 /// `None` means that the operator has not configured the service.
 #[derive(Clone)]
 pub struct Adapters {
+    pub flight_source: Option<Arc<dyn FlightSource>>,
+    pub photo_store: Arc<dyn PhotoStore>,
     pub mailer: Option<Arc<dyn Mailer>>,
 }
 
@@ -15,11 +19,17 @@ impl Adapters {
     /// Builds the production adapters.
     pub fn from_environment(environment: &Environment) -> anyhow::Result<Self> {
         Ok(Self {
+            flight_source: HttpFlightSource::from_environment(environment)?
+                .map(|source| Arc::new(source) as _),
+            photo_store: create_photo_store(environment)?,
             mailer: SmtpMailer::from_environment(environment)?.map(|mailer| Arc::new(mailer) as _),
         })
     }
 
     pub fn log_unconfigured_services(&self) {
+        if self.flight_source.is_none() {
+            tracing::warn!("FLIGHT_SOURCE_URL is unset: flights can only be entered manually");
+        }
         if self.mailer.is_none() {
             tracing::warn!("SMTP_URL is unset: password reset and email alerts are disabled");
         }

@@ -114,6 +114,15 @@ impl ApiError {
         Self::new(ErrorCode::NotFound, format!("{resource} not found"))
     }
 
+    /// For a client-generated `id` that is in use and does not indicate a replay.
+    pub fn id_conflict(resource: &str) -> Self {
+        Self::new(
+            ErrorCode::IdConflict,
+            format!("id belongs to another {resource}"),
+        )
+        .with_field("id")
+    }
+
     pub fn with_field(self, field: impl Into<String>) -> Self {
         Self {
             field: Some(field.into()),

@@ -95,4 +95,5 @@ impl Server {
 
 fn spawn_background_tasks(state: &AppState) {
     crate::jobs::spawn_workers(state);
+    crate::live::spawn_listener(state);
 }

@@ -35,7 +35,7 @@ async fn get_service_info(State(state): State<AppState>) -> Json<ServiceInfo> {
         public_url: state.config.get_public_origin().to_owned(),
         has_push: false,
         has_mail: state.adapters.mailer.is_some(),
-        has_flight_source: false,
+        has_flight_source: state.adapters.flight_source.is_some(),
         has_apple_sign_in: false,
     })
 }

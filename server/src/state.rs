@@ -4,12 +4,16 @@ use std::ops::Deref;
 use std::sync::Arc;
 
 use sqlx::PgPool;
+use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::adapters::Adapters;
 use crate::auth::{PasswordHasher, SessionKeys};
 use crate::config::Config;
+use crate::flights::FlightLookupCache;
+use crate::live::LiveHub;
+use crate::photos::PhotoEncoder;
 use crate::rate_limit::RateLimits;
 
 #[derive(Clone)]
@@ -22,6 +26,11 @@ pub struct SharedState {
     pub rate_limits: RateLimits,
     pub session_keys: SessionKeys,
     pub password_hasher: PasswordHasher,
+    pub photo_encoder: PhotoEncoder,
+    pub flight_lookups: FlightLookupCache,
+    pub live: LiveHub,
+    /// An upgraded connection no longer counts towards the HTTP connection limit.
+    pub live_socket_permits: Arc<Semaphore>,
     /// Cancelled when shutdown begins. Long-lived streams and tasks must end on it.
     pub shutdown: CancellationToken,
     /// Tasks that graceful shutdown waits for.
@@ -30,11 +39,16 @@ pub struct SharedState {
 
 impl AppState {
     pub fn new(config: Config, pool: PgPool, adapters: Adapters) -> anyhow::Result<Self> {
+        let shutdown = CancellationToken::new();
         Ok(Self(Arc::new(SharedState {
             session_keys: SessionKeys::new(&config.session_secret)?,
             password_hasher: PasswordHasher::default(),
             rate_limits: RateLimits::default(),
-            shutdown: CancellationToken::new(),
+            photo_encoder: PhotoEncoder::default(),
+            flight_lookups: FlightLookupCache::new(adapters.flight_source.clone()),
+            live: LiveHub::new(shutdown.clone()),
+            live_socket_permits: Arc::new(Semaphore::new(config.max_connection_count as usize)),
+            shutdown,
             tasks: TaskTracker::new(),
             config,
             pool,

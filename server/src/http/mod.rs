@@ -10,4 +10,4 @@ pub use client_address::ClientAddress;
 pub use connection::serve_connections;
 pub use extract::{Json, Path, Query};
 pub use openapi::render_openapi_json;
-pub use router::{MAX_BODY_BYTES, build_router};
+pub use router::{API_PREFIX, MAX_BODY_BYTES, build_router};

@@ -28,11 +28,20 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::account::build_router())
         .merge(crate::auth::build_router())
+        .merge(crate::claims::build_router())
+        .merge(crate::flights::build_router())
+        .merge(crate::items::build_router())
+        .merge(crate::messages::build_router())
+        .merge(crate::photos::build_router())
+        .merge(crate::scans::build_router())
         .merge(crate::service::build_router())
+        .merge(crate::tags::build_router())
+        .merge(crate::tracker::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {
     let api_router = Router::from(build_api_router())
+        .route("/live", get(crate::live::upgrade_connection))
         .fallback(async || ApiError::not_found("route"))
         .method_not_allowed_fallback(async || {
             ApiError::new(ErrorCode::MethodNotAllowed, "method not allowed")

@@ -2,5 +2,7 @@
 
 #[path = "../../dev/fake_mailer.rs"]
 mod fake_mailer;
+mod flight_source;
 
 pub use fake_mailer::FakeMailer;
+pub use flight_source::FakeFlightSource;

@@ -3,9 +3,11 @@ use std::sync::Arc;
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
 use revoir_server::mail::Mail;
+use revoir_server::photos::DirectoryPhotoStore;
 use revoir_server::server::Server;
 use revoir_server::state::AppState;
 use sqlx::PgPool;
+use tempfile::TempDir;
 use tokio::net::TcpListener;
 use uuid::Uuid;
 
@@ -18,6 +20,8 @@ pub struct TestServer {
     pub client: ApiClient,
     pub state: AppState,
     pub pool: PgPool,
+    pub flight_source: Arc<FakeFlightSource>,
+    pub photo_directory: TempDir,
     pub mailer: Arc<FakeMailer>,
     _database: TestDatabase,
 }
@@ -42,8 +46,12 @@ impl TestServer {
         let mut config = Config::from_environment(&environment).unwrap();
         config.database = config.database.options([("synchronous_commit", "off")]);
 
+        let flight_source = Arc::new(FakeFlightSource::default());
+        let photo_directory = TempDir::new().unwrap();
         let mailer = Arc::new(FakeMailer::default());
         let mut adapters = Adapters {
+            flight_source: Some(flight_source.clone()),
+            photo_store: Arc::new(DirectoryPhotoStore::new(photo_directory.path().to_owned())),
             mailer: Some(mailer.clone()),
         };
         customize(&mut config, &mut adapters);
@@ -57,6 +65,8 @@ impl TestServer {
             client: ApiClient::new(&origin),
             pool: state.pool.clone(),
             state,
+            flight_source,
+            photo_directory,
             mailer,
             _database: database,
         }

@@ -1,0 +1,18 @@
+//! What an owner records to claim a lost item from an airline.
+
+mod handlers;
+mod types;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use types::Claim;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(
+        handlers::open_claim,
+        handlers::update_claim,
+        handlers::close_claim
+    ))
+}

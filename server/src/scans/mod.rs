@@ -1,0 +1,22 @@
+//! The owner's view of scans. The finder's pages record them.
+
+mod conversation_state;
+mod cursor;
+mod history;
+mod queries;
+mod types;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use queries::{check_scan_owner, list_all_scans};
+pub use types::Scan;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(history::get_scans))
+        .routes(routes!(history::get_scan))
+        .routes(routes!(conversation_state::mark_conversation_read))
+        .routes(routes!(conversation_state::close_conversation))
+}
