@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Adapters } from '@/services/adapters';
 
 import { recordSystemEvent, subscribeToDeviceField, useDeviceStore } from '../device/deviceStore';
@@ -9,6 +11,7 @@ import { nfcStandIn } from './nfcStandIn';
 import { pushStandIn, reminderStandIn } from './notificationStandIns';
 import { PdfViewerStandIn } from './PdfViewerStandIn';
 import { photoPickerStandIn, photoStoreStandIn } from './photoStandIns';
+import { createTokenStorageStandIn } from './tokenStorageStandIn';
 
 export const standInAdapters: Adapters = {
   appleSignIn: appleSignInStandIn,
@@ -35,11 +38,7 @@ export const standInAdapters: Adapters = {
     openFindMy: async () => recordSystemEvent({ type: 'openFindMy' }),
     openAppSettings: async () => recordSystemEvent({ type: 'openAppSettings' }),
   },
-  tokenStorage: {
-    getItem: async (key) => localStorage.getItem(`keychain.${key}`),
-    setItem: async (key, value) => localStorage.setItem(`keychain.${key}`, value),
-    removeItem: async (key) => localStorage.removeItem(`keychain.${key}`),
-  },
+  tokenStorage: createTokenStorageStandIn(AsyncStorage),
   DateTimePicker: DateTimePickerStandIn,
   MapView: MapViewStandIn,
   PdfViewer: PdfViewerStandIn,
