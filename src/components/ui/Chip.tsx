@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** Makes the chip a radio button. Without it the chip is a plain button. */
+  isSelected?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Chip({ label, isSelected, leading, trailing, style, ...props }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
+      {...props}
+    >
+      {leading}
+      <Text
+        variant="label"
+        color={isSelected ? 'page' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.s,
+    maxWidth: 240,
+    paddingHorizontal: spacing.l + spacing.xxs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  selectedChip: { backgroundColor: colors.text, borderColor: colors.text },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, tones, useTheme, type Tone } from '@/theme';
+
+import { Icon } from './Icon';
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function IconTile({ icon, tone = 'info', size = 32, isRound = false }: IconTileProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const borderRadius = isRound ? radii.pill : Math.max(radii.smallTile, size / 4);
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor: colors[background] },
+      ]}
+    >
+      <Icon icon={icon} size={Math.max(18, size / 2)} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

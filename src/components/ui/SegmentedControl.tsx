@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+
+  function selectOption(selectedValue: Value) {
+    playSelectionHaptic();
+    onChange(selectedValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectOption(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text variant="label" color={isSelected ? 'text' : 'secondaryText'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.border },
+  segment: { flexGrow: 1, padding: 3 },
+  thumb: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.l + spacing.xxs,
+    borderRadius: radii.pill,
+  },
+  selectedThumb: { backgroundColor: colors.card, boxShadow: shadows.card },
+}));
