@@ -1,0 +1,36 @@
+export const dashboard = {
+  greeting: 'Hello, {{name}}',
+  hello: 'Hello',
+  welcome: 'Welcome to Revoir',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+  lostCount_one: '{{count}} reported lost',
+  lostCount_other: '{{count}} reported lost',
+  addItem: 'Add item',
+  lastScan: 'Scanned {{age}}',
+  neverScanned: 'Not scanned yet',
+  noTag: 'No ID tag linked',
+  locationShared: 'Location shared',
+  finderMessage_one: 'Message from the finder',
+  finderMessage_other: '{{count}} messages from the finder',
+  tracker: {
+    assigned: 'Tracker is on',
+    unassigned: 'Choose an item for your tracker',
+    unregistered: 'Have a tracker? Set it up',
+  },
+  unreachable: {
+    title: 'A finder can’t reach you',
+    message: 'You get no alerts and share no contact, so you could miss a scan.',
+    turnOnAlerts: 'Turn on alerts',
+    shareContact: 'Share a contact',
+  },
+  empty: {
+    title: 'Add your first item',
+    message: 'Tag a suitcase, a bag or a bike, and whoever finds it can reach you.',
+    steps: {
+      describe: 'Describe\nyour item',
+      link: 'Link its\nID tag',
+      alert: 'Get an alert\non each scan',
+    },
+  },
+} as const;

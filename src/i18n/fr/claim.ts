@@ -1,0 +1,4 @@
+import type { claim as english } from '../en/claim';
+import type { Translation } from '../translation';
+
+export const claim: Translation<typeof english> = {};
