@@ -1,0 +1,66 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button, IconButton, Text } from '@/components/ui';
+import { spacing } from '@/theme';
+
+/** Estimated glyph widths, to decide before the first layout whether the button's label fits. */
+const TITLE_GLYPH_WIDTH = 15;
+const LABEL_GLYPH_WIDTH = 7.5;
+const FIXED_WIDTH = 104;
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** An add button, reduced to its icon when the title needs the width. */
+  addAction?: { label: string; onPress: () => void };
+  trailing?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, addAction, trailing }: TabHeaderProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth =
+    title.length * TITLE_GLYPH_WIDTH + (addAction?.label.length ?? 0) * LABEL_GLYPH_WIDTH;
+  const hasWidthForLabel = textWidth * fontScale + FIXED_WIDTH <= width;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text
+          role="heading"
+          variant="pageTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
+          {title}
+        </Text>
+        {subtitle && (
+          <Text color="secondaryText" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {addAction &&
+        (hasWidthForLabel ? (
+          <Button icon={Plus} shape="pill" {...addAction} />
+        ) : (
+          <IconButton icon={Plus} variant="primary" {...addAction} />
+        ))}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.l,
+    paddingStart: spacing.xxl,
+    paddingEnd: spacing.xl,
+    paddingVertical: spacing.m,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+  Home: undefined;
+  /** `itemId` sets the item filter; `scanId` opens that scan's pin. */
+  Scans: { view?: 'map' | 'history'; itemId?: string; scanId?: string } | undefined;
+  Flights: undefined;
+  Tracker: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  // Account
+  SignIn: undefined;
+  Onboarding: undefined;
+  ContactDetails: undefined;
+
+  // Home
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RejectedChanges: undefined;
+
+  // Items and tags
+  /** Without `itemId` the form adds an item. */
+  ItemForm: { itemId?: string } | undefined;
+  ItemDetail: { itemId: string };
+  LinkTag: { itemId: string };
+
+  // Scans and claims
+  Conversation: { scanId: string };
+  Claim: { itemId: string };
+
+  // Flights and tracker
+  /** `itemId` preselects that item. */
+  AddFlight: { itemId?: string } | undefined;
+  LinkFlight: { itemId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

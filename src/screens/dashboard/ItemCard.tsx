@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Item } from '@/api/types';
+import { ItemStatusBadge } from '@/components/shared/ItemStatusBadge';
+import { ItemTile } from '@/components/shared/ItemTile';
+import { SyncBadge } from '@/components/shared/SyncBadge';
+import { Card, Text, Touchable } from '@/components/ui';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { ItemFacts } from './ItemFacts';
+import { UnreadMessageRow } from './UnreadMessageRow';
+
+export const ITEM_TILE_SIZE = 84;
+const COMPACT_TILE_SIZE = 56;
+const MIN_WIDTH_FOR_LARGE_TILE = 360;
+
+export const ItemCard = memo(function ItemCard({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeTile = width / fontScale >= MIN_WIDTH_FOR_LARGE_TILE;
+
+  return (
+    <Card style={item.status === 'lost' && styles.lostCard}>
+      <Touchable
+        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+        style={styles.summary}
+      >
+        <ItemTile item={item} size={hasLargeTile ? ITEM_TILE_SIZE : COMPACT_TILE_SIZE} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <View style={styles.title}>
+              <Text variant="cardTitle" numberOfLines={2}>
+                {item.name}
+              </Text>
+              <Text variant="small" color="mutedText">
+                {t(`common.itemTypes.${item.type}`)}
+              </Text>
+            </View>
+            <View style={styles.badges}>
+              <ItemStatusBadge status={item.status} />
+              <SyncBadge operationKey={`items/${item.id}`} />
+            </View>
+          </View>
+          <ItemFacts item={item} />
+        </View>
+      </Touchable>
+      <UnreadMessageRow item={item} />
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  lostCard: { borderColor: colors.dangerBorder },
+  summary: { flexDirection: 'row', gap: spacing.l, padding: spacing.l },
+  details: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', gap: spacing.m },
+  title: { flex: 1 },
+  badges: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '55%' },
+}));
