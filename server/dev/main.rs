@@ -3,6 +3,7 @@
 #[path = "../tests/fakes/flight_source.rs"]
 mod fake_flight_source;
 mod fake_mailer;
+mod sample_account;
 
 use std::process::ExitCode;
 use std::sync::Arc;
@@ -65,6 +66,7 @@ async fn run_dev_server() -> anyhow::Result<()> {
         .layer(CorsLayer::permissive());
 
     let server = Server::bind(config, adapters).await?;
+    sample_account::seed_sample_account(&server.state).await?;
     server.merge_routes(dev_routes).run_until_signal().await
 }
 
