@@ -27,6 +27,7 @@ CREATE INDEX ON scans (owner_id, scanned_at, id);
 CREATE INDEX ON scans (item_id, scanned_at, id);
 CREATE INDEX ON scans (browser_id, scanned_at);
 CREATE INDEX ON scans (owner_id, scanned_at, id) WHERE located_at IS NOT NULL;
+CREATE INDEX ON scans (item_id, scanned_at, id) WHERE located_at IS NOT NULL;
 CREATE INDEX ON scans (owner_id, scanned_at, id) WHERE unread_count > 0;
 
 CREATE TABLE messages (
