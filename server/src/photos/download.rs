@@ -5,7 +5,7 @@ use serde::Deserialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::{convert_store_error, form::PhotoFile};
+use super::convert_store_error;
 use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
@@ -27,7 +27,7 @@ pub fn get_photo_url(item_id: Uuid, photo_id: Uuid) -> String {
 
 /// Download an item's photo
 #[utoipa::path(get, path = "/items/{id}/photos/{photoId}", tag = "photos", params(PhotoPath),
-    responses((status = OK, description = "The photo", content_type = "image/jpeg", body = inline(PhotoFile))))]
+    responses((status = OK, description = "The photo", content_type = "image/jpeg")))]
 pub async fn download_photo(
     State(state): State<AppState>,
     session: Session,

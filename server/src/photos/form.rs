@@ -15,16 +15,12 @@ const MAX_PHOTO_BYTES: usize = 10_000_000;
 pub const MAX_FORM_BYTES: usize = MAX_PHOTO_BYTES + MAX_BODY_BYTES;
 
 #[derive(ToSchema)]
-#[schema(value_type = String, format = Binary)]
-pub struct PhotoFile(pub Bytes);
-
-#[derive(ToSchema)]
 #[schema(rename_all = "camelCase")]
 pub struct PhotoUpload {
     pub photo_id: Uuid,
     /// JPEG, PNG or WebP, up to 10 MB and 50 megapixels.
-    #[schema(inline)]
-    pub file: PhotoFile,
+    #[schema(value_type = String, format = Binary)]
+    pub file: Bytes,
 }
 
 impl<S: Send + Sync> FromRequest<S> for PhotoUpload {
@@ -50,12 +46,12 @@ impl<S: Send + Sync> FromRequest<S> for PhotoUpload {
     }
 }
 
-async fn read_file(field: Field<'_>) -> ApiResult<PhotoFile> {
+async fn read_file(field: Field<'_>) -> ApiResult<Bytes> {
     let bytes = field.bytes().await?;
     if bytes.len() > MAX_PHOTO_BYTES {
         return Err(create_size_error());
     }
-    Ok(PhotoFile(bytes))
+    Ok(bytes)
 }
 
 impl From<MultipartError> for ApiError {

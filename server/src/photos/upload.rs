@@ -36,7 +36,7 @@ pub async fn upload_photo(
         return Ok(Json(item));
     }
     // The item is locked only after these slow steps, because its scans need the same lock.
-    let jpeg = state.photo_encoder.encode_photo(upload.file.0).await?;
+    let jpeg = state.photo_encoder.encode_photo(upload.file).await?;
     let photo_key = store_photo(&state, jpeg).await?;
 
     let mut transaction = state.pool.begin().await?;
