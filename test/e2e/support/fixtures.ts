@@ -2,7 +2,7 @@ import { test as base, type BrowserContextOptions, type Page } from '@playwright
 import type { TFunction } from 'i18next';
 
 import type { components } from '@/api/schema';
-import { createI18n } from '@/i18n';
+import { createI18n } from '@/i18n/createI18n';
 
 import { PHONE_VIEWPORT } from './environment';
 import { Owner } from './owner';
