@@ -1,5 +1,7 @@
 //! The development entry point: the real server with fakes in place of outside services.
 
+mod database;
+mod fake_apple;
 #[path = "../tests/fakes/flight_source.rs"]
 mod fake_flight_source;
 mod fake_mailer;
@@ -8,18 +10,17 @@ mod sample_account;
 use std::process::ExitCode;
 use std::sync::Arc;
 
-use anyhow::Context;
 use axum::routing::get;
 use axum::{Json, Router};
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
 use revoir_server::photos::DirectoryPhotoStore;
 use revoir_server::server::Server;
-use revoir_server::{database, telemetry};
-use sqlx::postgres::PgConnectOptions;
-use sqlx::{AssertSqlSafe, Executor};
+use revoir_server::telemetry;
 use tower_http::cors::CorsLayer;
 
+use database::prepare_database;
+use fake_apple::FakeApple;
 use fake_flight_source::FakeFlightSource;
 use fake_mailer::FakeMailer;
 
@@ -53,37 +54,21 @@ async fn run_dev_server() -> anyhow::Result<()> {
         }
     }
     let config = Config::from_environment(&environment)?;
-    create_database_if_missing(&config.database).await?;
+    let should_reset = environment.get("RESET_DATABASE") == Some("1");
+    prepare_database(&config.database, should_reset).await?;
 
     let mailer = Arc::new(FakeMailer::default());
     let adapters = Adapters {
         flight_source: Some(Arc::new(FakeFlightSource::default())),
         photo_store: Arc::new(DirectoryPhotoStore::from_environment(&environment)?),
+        apple: Some(Arc::new(FakeApple)),
         mailer: Some(mailer.clone()),
     };
     let dev_routes = Router::new()
         .route("/dev/mail", get(async move || Json(mailer.get_sent_mail())))
-        .layer(CorsLayer::permissive());
+        .layer(CorsLayer::very_permissive());
 
     let server = Server::bind(config, adapters).await?;
     sample_account::seed_sample_account(&server.state).await?;
     server.merge_routes(dev_routes).run_until_signal().await
-}
-
-async fn create_database_if_missing(options: &PgConnectOptions) -> anyhow::Result<()> {
-    let name = options
-        .get_database()
-        .context("DATABASE_URL must name a database")?;
-    let mut connection = database::open_connection(&options.clone().database("postgres")).await?;
-    let statement: Option<String> = sqlx::query_scalar(
-        "SELECT format('CREATE DATABASE %I', $1)
-         WHERE NOT EXISTS (SELECT FROM pg_database WHERE datname = $1)",
-    )
-    .bind(name)
-    .fetch_optional(&mut connection)
-    .await?;
-    if let Some(statement) = statement {
-        connection.execute(AssertSqlSafe(statement)).await?;
-    }
-    Ok(())
 }

@@ -43,7 +43,8 @@ CREATE TABLE verification_codes (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     purpose verification_purpose NOT NULL,
     email text NOT NULL,
-    code_hash bytea NOT NULL,
+    -- NULL until the mail job has generated the code.
+    code_hash bytea,
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, purpose)

@@ -2,6 +2,7 @@
 
 use std::sync::Arc;
 
+use crate::apple::{APPLE_ORIGIN, AppleClient, AppleIdentityProvider};
 use crate::config::Environment;
 use crate::flights::{FlightSource, HttpFlightSource};
 use crate::mail::{Mailer, SmtpMailer};
@@ -12,6 +13,7 @@ use crate::photos::{PhotoStore, create_photo_store};
 pub struct Adapters {
     pub flight_source: Option<Arc<dyn FlightSource>>,
     pub photo_store: Arc<dyn PhotoStore>,
+    pub apple: Option<Arc<dyn AppleIdentityProvider>>,
     pub mailer: Option<Arc<dyn Mailer>>,
 }
 
@@ -22,6 +24,8 @@ impl Adapters {
             flight_source: HttpFlightSource::from_environment(environment)?
                 .map(|source| Arc::new(source) as _),
             photo_store: create_photo_store(environment)?,
+            apple: AppleClient::from_environment(environment, APPLE_ORIGIN)?
+                .map(|client| Arc::new(client) as _),
             mailer: SmtpMailer::from_environment(environment)?.map(|mailer| Arc::new(mailer) as _),
         })
     }
@@ -29,6 +33,9 @@ impl Adapters {
     pub fn log_unconfigured_services(&self) {
         if self.flight_source.is_none() {
             tracing::warn!("FLIGHT_SOURCE_URL is unset: flights can only be entered manually");
+        }
+        if self.apple.is_none() {
+            tracing::warn!("APPLE_PRIVATE_KEY is unset: Apple sign-in is disabled");
         }
         if self.mailer.is_none() {
             tracing::warn!("SMTP_URL is unset: password reset and email alerts are disabled");

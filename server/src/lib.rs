@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod adapters;
+pub mod apple;
 pub mod auth;
 pub mod claims;
 pub mod config;
@@ -26,3 +27,4 @@ pub mod tags;
 pub mod telemetry;
 pub mod text;
 pub mod tracker;
+pub mod verification;

@@ -5,7 +5,7 @@ use std::hash::{BuildHasher, Hash, RandomState};
 use std::sync::{Mutex, PoisonError};
 use std::time::{Duration, Instant};
 
-use crate::error::{ApiError, ErrorCode};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MINUTE: Duration = Duration::from_secs(60);
 const HOUR: Duration = Duration::from_secs(3600);
@@ -16,6 +16,10 @@ const MAX_KEYS_PER_GENERATION: usize = 50_000;
 pub struct RateLimits {
     pub sign_ups: RateLimiter,
     pub failed_sign_ins: RateLimiter,
+    pub codes_by_address: RateLimiter,
+    pub codes_by_recipient: RateLimiter,
+    pub failed_codes: RateLimiter,
+    pub exports: RateLimiter,
     pub tag_links_by_account: RateLimiter,
     pub tag_links_by_address: RateLimiter,
     pub finder_loads: RateLimiter,
@@ -28,6 +32,10 @@ impl Default for RateLimits {
         Self {
             sign_ups: RateLimiter::new("sign-ups per address", 30, HOUR),
             failed_sign_ins: RateLimiter::new("failed sign-ins", 10, 15 * MINUTE),
+            codes_by_address: RateLimiter::new("mailed codes per address", 30, HOUR),
+            codes_by_recipient: RateLimiter::new("mailed codes per recipient", 5, HOUR),
+            failed_codes: RateLimiter::new("incorrect codes", 20, 24 * HOUR),
+            exports: RateLimiter::new("exports per account", 10, HOUR),
             tag_links_by_account: RateLimiter::new("tag links per account", 100, HOUR),
             tag_links_by_address: RateLimiter::new("tag links per address", 100, HOUR),
             finder_loads: RateLimiter::new("finder page loads", 120, MINUTE),
@@ -86,11 +94,23 @@ impl RateLimiter {
         self.update_window(key, |window| self.check_window(window))
     }
 
-    /// Reverts one [`Self::acquire`], for limits that count failures only.
-    pub fn release(&self, key: impl Hash) {
-        self.update_window(key, |window| {
-            window.event_count = window.event_count.saturating_sub(1)
-        });
+    /// Runs `attempt` and counts it only if it fails with `failure_code`.
+    ///
+    /// It is counted while it runs, so concurrent attempts cannot exceed the limit.
+    pub async fn limit_failures<T>(
+        &self,
+        key: impl Hash,
+        failure_code: ErrorCode,
+        attempt: impl Future<Output = ApiResult<T>>,
+    ) -> ApiResult<T> {
+        self.acquire(&key)?;
+        let result = attempt.await;
+        if !matches!(&result, Err(error) if error.code == failure_code) {
+            self.update_window(&key, |window| {
+                window.event_count = window.event_count.saturating_sub(1)
+            });
+        }
+        result
     }
 
     fn check_window(&self, window: &Window) -> Result<(), ApiError> {

@@ -36,7 +36,7 @@ async fn get_service_info(State(state): State<AppState>) -> Json<ServiceInfo> {
         has_push: false,
         has_mail: state.adapters.mailer.is_some(),
         has_flight_source: state.adapters.flight_source.is_some(),
-        has_apple_sign_in: false,
+        has_apple_sign_in: state.adapters.apple.is_some(),
     })
 }
 

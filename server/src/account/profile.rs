@@ -4,7 +4,7 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use validator::{Validate, ValidationError};
 
-use super::{EmailAddress, Language, User, load_user};
+use super::{EmailAddress, Language, MAX_DISPLAY_NAME_LENGTH, User, load_user};
 use crate::auth::Session;
 use crate::error::ApiResult;
 use crate::http::Json;
@@ -17,7 +17,7 @@ use crate::text::deserialize_patch_text;
 #[serde(rename_all = "camelCase")]
 pub struct AccountPatch {
     #[serde(default, deserialize_with = "deserialize_patch_text")]
-    #[validate(length(max = 60))]
+    #[validate(length(max = MAX_DISPLAY_NAME_LENGTH))]
     #[schema(value_type = Option<String>, nullable = false, max_length = 60)]
     display_name: Option<Option<String>>,
     #[serde(default, deserialize_with = "deserialize_patch_text")]

@@ -4,6 +4,8 @@ use sqlx::PgExecutor;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub const MAX_DISPLAY_NAME_LENGTH: u64 = 60;
+
 /// The language of the app and of the owner's notifications.
 #[derive(
     Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema,

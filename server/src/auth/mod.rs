@@ -1,6 +1,9 @@
 //! Sign-up, sign-in and sessions.
 
+mod apple_sign_in;
 mod password;
+mod password_change;
+mod password_reset;
 mod session;
 mod sign_in;
 mod sign_up;
@@ -17,4 +20,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(sign_up::sign_up))
         .routes(routes!(sign_in::sign_in))
         .routes(routes!(sign_in::sign_out))
+        .routes(routes!(apple_sign_in::sign_in_with_apple))
+        .routes(routes!(password_change::change_password))
+        .routes(routes!(password_reset::request_password_reset))
+        .routes(routes!(password_reset::confirm_password_reset))
 }

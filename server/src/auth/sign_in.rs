@@ -29,14 +29,17 @@ pub async fn sign_in(
     address: ClientAddress,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<AuthSession>> {
-    // The attempt is counted before verification, so concurrent guesses cannot exceed the limit.
-    let limit_key = (&request.email, address);
-    state.rate_limits.failed_sign_ins.acquire(limit_key)?;
-    let result = verify_credentials(&state, &request).await;
-    if !matches!(&result, Err(error) if error.code == ErrorCode::InvalidCredentials) {
-        state.rate_limits.failed_sign_ins.release(limit_key);
-    }
-    result.map(Json)
+    let attempt = verify_credentials(&state, &request);
+    state
+        .rate_limits
+        .failed_sign_ins
+        .limit_failures(
+            (&request.email, address),
+            ErrorCode::InvalidCredentials,
+            attempt,
+        )
+        .await
+        .map(Json)
 }
 
 async fn verify_credentials(state: &AppState, request: &SignInRequest) -> ApiResult<AuthSession> {

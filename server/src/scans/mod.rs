@@ -8,7 +8,8 @@ mod types;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use queries::{check_scan_owner, list_all_scans};
+pub use cursor::ScanCursor;
+pub use queries::{ScanFilter, check_scan_owner, find_scans, list_all_scans};
 pub use types::Scan;
 
 use crate::state::AppState;

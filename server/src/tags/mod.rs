@@ -3,10 +3,12 @@
 mod code;
 mod issue;
 mod link;
+mod release;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use code::TagCode;
+pub use release::release_tag;
 
 use crate::state::AppState;
 

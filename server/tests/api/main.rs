@@ -4,5 +4,8 @@
 mod fakes;
 mod helpers;
 
+mod account;
+mod auth;
+mod configuration;
 mod openapi;
-mod sign_up;
+mod requests;

@@ -55,6 +55,14 @@ impl ApiClient {
         self.with_session(&self.post("/auth/sign-up", request).await.expect_status(201))
     }
 
+    pub async fn sign_in(&self, email: &str, password: &str) -> ApiResponse {
+        self.post(
+            "/auth/sign-in",
+            json!({ "email": email, "password": password }),
+        )
+        .await
+    }
+
     pub async fn get_user_id(&self) -> Uuid {
         let user = self.get("/account").await.expect_status(200);
         user["id"].as_str().unwrap().parse().unwrap()

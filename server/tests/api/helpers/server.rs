@@ -52,6 +52,7 @@ impl TestServer {
         let mut adapters = Adapters {
             flight_source: Some(flight_source.clone()),
             photo_store: Arc::new(DirectoryPhotoStore::new(photo_directory.path().to_owned())),
+            apple: None,
             mailer: Some(mailer.clone()),
         };
         customize(&mut config, &mut adapters);
@@ -77,6 +78,21 @@ impl TestServer {
         self.client
             .sign_up_as(&format!("{}@example.com", Uuid::new_v4()))
             .await
+    }
+
+    /// Waits for the mail with the 1-based `mail_number`, and returns the code in it.
+    pub async fn wait_for_code(&self, mail_number: usize) -> String {
+        let mail = self.wait_for_mail(mail_number).await;
+        let mut lines = mail[mail_number - 1].body.lines();
+        lines
+            .find(|line| line.len() == 6)
+            .expect("mail has no code")
+            .to_owned()
+    }
+
+    /// Runs a statement that arranges state which the API cannot, such as elapsed time.
+    pub async fn execute_sql(&self, statement: &'static str) {
+        sqlx::query(statement).execute(&self.pool).await.unwrap();
     }
 
     /// Waits until at least `count` mails are sent, and returns all of them.

@@ -1,0 +1,3 @@
+mod alert_email;
+mod profile;
+mod push_tokens;
