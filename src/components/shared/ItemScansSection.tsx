@@ -1,0 +1,113 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Nfc from 'lucide-react-native/icons/nfc';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item, Scan } from '@/api/types';
+import { Card, Divider, IconTile, Notice, Row, Section, Touchable } from '@/components/ui';
+import { useOpenScan } from '@/hooks/useOpenScan';
+import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { formatMessage } from '@/i18n/formatMessage';
+import { useIsOffline, useScanQuery } from '@/store';
+import { isLocated } from '@/utils/scanLocation';
+
+import { LoadingState } from './LoadingState';
+import { ScanMiniMap } from './ScanMiniMap';
+import { UnreadBadge } from './UnreadBadge';
+
+const RECENT_SCAN_COUNT = 3;
+const RECENT_POSITION_COUNT = 5;
+const TILE_SIZE = 40;
+
+/** An item's recent positions and scans. */
+export function ItemScansSection({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const { openScansTab } = useOpenScan();
+  const isOffline = useIsOffline();
+  const { scans, hasMore, error, loadMore } = useScanQuery({ itemId: item.id }, RECENT_SCAN_COUNT);
+
+  if (scans.length > 0) {
+    const showHistory = () => openScansTab({ view: 'history', itemId: item.id });
+    return (
+      <Section
+        title={t('scans.title')}
+        action={{ label: t('common.seeAll'), onPress: showHistory }}
+      >
+        <Card>
+          <RecentPositions item={item} />
+          {scans.slice(0, RECENT_SCAN_COUNT).map((scan, index) => (
+            <Fragment key={scan.id}>
+              {index > 0 && <Divider leadingSize={TILE_SIZE} />}
+              <RecentScanRow scan={scan} />
+            </Fragment>
+          ))}
+        </Card>
+      </Section>
+    );
+  }
+
+  function renderPlaceholder() {
+    if (!hasMore || item.lastScanAt === null) {
+      return (
+        <Card>
+          <Row
+            title={t('scans.item.emptyTitle')}
+            subtitle={t(item.idTagCode ? 'scans.item.emptyMessage' : 'scans.item.noTagMessage')}
+            leading={<IconTile icon={Nfc} tone="neutral" size={TILE_SIZE} />}
+          />
+        </Card>
+      );
+    }
+    if (isOffline) return <Notice tone="neutral" message={t('scans.older.offline')} />;
+    if (!error) return <LoadingState cardCount={1} tileSize={TILE_SIZE} />;
+    const retryAction = { label: t('common.retry'), onPress: loadMore };
+    return <Notice tone="danger" message={t(`errors.${error}`)} actions={[retryAction]} />;
+  }
+
+  return <Section title={t('scans.title')}>{renderPlaceholder()}</Section>;
+}
+
+function RecentPositions({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const { openScansTab } = useOpenScan();
+  const { scans } = useScanQuery({ itemId: item.id, hasLocation: true }, 1);
+  const [latestScan, ...earlierScans] = scans.slice(0, RECENT_POSITION_COUNT).filter(isLocated);
+  if (!latestScan) return null;
+  return (
+    <Touchable
+      aria-label={t('scans.map.open')}
+      onPress={() => openScansTab({ view: 'map', itemId: item.id })}
+    >
+      <ScanMiniMap item={item} latestScan={latestScan} earlierScans={earlierScans} />
+    </Touchable>
+  );
+}
+
+function RecentScanRow({ scan }: { scan: Scan }) {
+  const { t } = useTranslation();
+  const { openScan } = useOpenScan();
+  const { formatDayAndTime } = useDateFormatter();
+  const { latestMessage, unreadCount } = scan;
+  const locationIcon = isLocated(scan) ? MapPin : Nfc;
+  const subtitleLines = [
+    t(isLocated(scan) ? 'scans.locationShared' : 'scans.noLocation'),
+    latestMessage && t('scans.quote', { message: formatMessage(t, latestMessage) }),
+  ];
+  return (
+    <Row
+      title={formatDayAndTime(scan.at)}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
+      subtitleLineCount={3}
+      leading={
+        <IconTile
+          icon={latestMessage ? MessageCircle : locationIcon}
+          tone={latestMessage || isLocated(scan) ? 'info' : 'neutral'}
+          size={TILE_SIZE}
+        />
+      }
+      trailing={unreadCount > 0 ? <UnreadBadge count={unreadCount} /> : undefined}
+      onPress={() => openScan(scan)}
+    />
+  );
+}
