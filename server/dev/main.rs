@@ -5,6 +5,7 @@ mod fake_apple;
 #[path = "../tests/fakes/flight_source.rs"]
 mod fake_flight_source;
 mod fake_mailer;
+mod fake_push_gateway;
 mod sample_account;
 
 use std::process::ExitCode;
@@ -14,15 +15,18 @@ use axum::routing::get;
 use axum::{Json, Router};
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
+use revoir_server::notifications::{Push, PushUrgency};
 use revoir_server::photos::DirectoryPhotoStore;
 use revoir_server::server::Server;
 use revoir_server::telemetry;
+use serde_json::{Value, json};
 use tower_http::cors::CorsLayer;
 
 use database::prepare_database;
 use fake_apple::FakeApple;
 use fake_flight_source::FakeFlightSource;
 use fake_mailer::FakeMailer;
+use fake_push_gateway::FakePushGateway;
 
 const DEFAULT_VARIABLES: [(&str, &str); 4] = [
     (
@@ -58,17 +62,41 @@ async fn run_dev_server() -> anyhow::Result<()> {
     prepare_database(&config.database, should_reset).await?;
 
     let mailer = Arc::new(FakeMailer::default());
+    let push_gateway = Arc::new(FakePushGateway::default());
     let adapters = Adapters {
         flight_source: Some(Arc::new(FakeFlightSource::default())),
         photo_store: Arc::new(DirectoryPhotoStore::from_environment(&environment)?),
         apple: Some(Arc::new(FakeApple)),
         mailer: Some(mailer.clone()),
+        push_gateway: Some(push_gateway.clone()),
     };
     let dev_routes = Router::new()
         .route("/dev/mail", get(async move || Json(mailer.get_sent_mail())))
+        .route(
+            "/dev/pushes",
+            get(async move || Json(describe_pushes(&push_gateway))),
+        )
         .layer(CorsLayer::very_permissive());
 
     let server = Server::bind(config, adapters).await?;
     sample_account::seed_sample_account(&server.state).await?;
     server.merge_routes(dev_routes).run_until_signal().await
+}
+
+fn describe_pushes(gateway: &FakePushGateway) -> Vec<Value> {
+    let describe_push = |push: Push| {
+        json!({
+            "token": push.token,
+            "title": push.title,
+            "body": push.body,
+            "isHighPriority": push.urgency == PushUrgency::High,
+            "scanId": push.scan_id,
+            "itemId": push.item_id,
+        })
+    };
+    gateway
+        .get_sent_pushes()
+        .into_iter()
+        .map(describe_push)
+        .collect()
 }

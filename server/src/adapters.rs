@@ -6,6 +6,7 @@ use crate::apple::{APPLE_ORIGIN, AppleClient, AppleIdentityProvider};
 use crate::config::Environment;
 use crate::flights::{FlightSource, HttpFlightSource};
 use crate::mail::{Mailer, SmtpMailer};
+use crate::notifications::{GorushGateway, PushGateway};
 use crate::photos::{PhotoStore, create_photo_store};
 
 /// `None` means that the operator has not configured the service.
@@ -15,6 +16,7 @@ pub struct Adapters {
     pub photo_store: Arc<dyn PhotoStore>,
     pub apple: Option<Arc<dyn AppleIdentityProvider>>,
     pub mailer: Option<Arc<dyn Mailer>>,
+    pub push_gateway: Option<Arc<dyn PushGateway>>,
 }
 
 impl Adapters {
@@ -27,6 +29,8 @@ impl Adapters {
             apple: AppleClient::from_environment(environment, APPLE_ORIGIN)?
                 .map(|client| Arc::new(client) as _),
             mailer: SmtpMailer::from_environment(environment)?.map(|mailer| Arc::new(mailer) as _),
+            push_gateway: GorushGateway::from_environment(environment)?
+                .map(|gateway| Arc::new(gateway) as _),
         })
     }
 
@@ -36,6 +40,9 @@ impl Adapters {
         }
         if self.apple.is_none() {
             tracing::warn!("APPLE_PRIVATE_KEY is unset: Apple sign-in is disabled");
+        }
+        if self.push_gateway.is_none() {
+            tracing::warn!("PUSH_GATEWAY_URL is unset: no push notification is sent");
         }
         if self.mailer.is_none() {
             tracing::warn!("SMTP_URL is unset: password reset and email alerts are disabled");

@@ -24,7 +24,11 @@ pub struct RateLimits {
     pub tag_links_by_address: RateLimiter,
     pub finder_loads: RateLimiter,
     pub finder_posts: RateLimiter,
+    pub finder_streams: RateLimiter,
     pub unknown_codes: RateLimiter,
+    pub audible_pushes: RateLimiter,
+    pub audible_pushes_past_limit: RateLimiter,
+    pub alert_emails: RateLimiter,
 }
 
 impl Default for RateLimits {
@@ -40,7 +44,11 @@ impl Default for RateLimits {
             tag_links_by_address: RateLimiter::new("tag links per address", 100, HOUR),
             finder_loads: RateLimiter::new("finder page loads", 120, MINUTE),
             finder_posts: RateLimiter::new("finder posts", 20, MINUTE),
+            finder_streams: RateLimiter::new("finder event streams", 120, MINUTE),
             unknown_codes: RateLimiter::new("unknown tag codes", 20, 10 * MINUTE),
+            audible_pushes: RateLimiter::new("audible pushes per tag", 30, HOUR),
+            audible_pushes_past_limit: RateLimiter::new("further pushes per tag", 1, 10 * MINUTE),
+            alert_emails: RateLimiter::new("alert emails per tag", 10, HOUR),
         }
     }
 }

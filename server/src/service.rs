@@ -33,7 +33,7 @@ struct ServiceInfo {
 async fn get_service_info(State(state): State<AppState>) -> Json<ServiceInfo> {
     Json(ServiceInfo {
         public_url: state.config.get_public_origin().to_owned(),
-        has_push: false,
+        has_push: state.adapters.push_gateway.is_some(),
         has_mail: state.adapters.mailer.is_some(),
         has_flight_source: state.adapters.flight_source.is_some(),
         has_apple_sign_in: state.adapters.apple.is_some(),

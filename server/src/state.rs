@@ -11,6 +11,7 @@ use tokio_util::task::TaskTracker;
 use crate::adapters::Adapters;
 use crate::auth::{PasswordHasher, SessionKeys};
 use crate::config::Config;
+use crate::finder::ScanRecorder;
 use crate::flights::FlightLookupCache;
 use crate::live::LiveHub;
 use crate::photos::PhotoEncoder;
@@ -28,6 +29,7 @@ pub struct SharedState {
     pub password_hasher: PasswordHasher,
     pub photo_encoder: PhotoEncoder,
     pub flight_lookups: FlightLookupCache,
+    pub scan_recorder: ScanRecorder,
     pub live: LiveHub,
     /// An upgraded connection no longer counts towards the HTTP connection limit.
     pub live_socket_permits: Arc<Semaphore>,
@@ -46,6 +48,7 @@ impl AppState {
             rate_limits: RateLimits::default(),
             photo_encoder: PhotoEncoder::default(),
             flight_lookups: FlightLookupCache::new(adapters.flight_source.clone()),
+            scan_recorder: ScanRecorder::start(&pool),
             live: LiveHub::new(shutdown.clone()),
             live_socket_permits: Arc::new(Semaphore::new(config.max_connection_count as usize)),
             shutdown,

@@ -56,6 +56,7 @@ pub fn build_router(state: AppState) -> Router {
     Router::new()
         .route("/health", get(crate::service::get_health))
         .nest(API_PREFIX, api_router)
+        .merge(crate::finder::build_router(&state.config))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .layer(middleware::from_fn(limit_request_duration))
         .layer(

@@ -13,6 +13,18 @@ pub enum Job {
     DeleteUnreferencedPhoto {
         photo_key: Uuid,
     },
+    /// Tells the owner about a new scan, or about a message or location added to one.
+    NotifyOwner {
+        scan_id: Uuid,
+    },
+    RetryPush {
+        scan_id: Uuid,
+        session_id: Uuid,
+        is_silent: bool,
+    },
+    SendAlertEmail {
+        scan_id: Uuid,
+    },
     /// Holds the token itself, because the account's row is already deleted.
     RevokeAppleToken {
         refresh_token: String,
@@ -27,6 +39,8 @@ impl Job {
     pub(super) fn get_queue(&self) -> Queue {
         match self {
             Self::DeleteUnreferencedPhoto { .. } => Queue::Cleanup,
+            Self::NotifyOwner { .. } | Self::RetryPush { .. } => Queue::Push,
+            Self::SendAlertEmail { .. } => Queue::Mail,
             Self::RevokeAppleToken { .. } => Queue::Cleanup,
             Self::SendVerificationCode { .. } => Queue::Mail,
         }
@@ -37,6 +51,17 @@ impl Job {
         match self {
             Self::DeleteUnreferencedPhoto { photo_key } => {
                 crate::photos::delete_unreferenced_photo(state, *photo_key).await
+            }
+            Self::NotifyOwner { scan_id } => {
+                crate::notifications::notify_owner(state, *scan_id).await
+            }
+            Self::RetryPush {
+                scan_id,
+                session_id,
+                is_silent,
+            } => crate::notifications::retry_push(state, *scan_id, *session_id, *is_silent).await,
+            Self::SendAlertEmail { scan_id } => {
+                crate::notifications::send_alert_email(state, *scan_id).await
             }
             Self::RevokeAppleToken { refresh_token } => {
                 crate::account::revoke_apple_token(state, refresh_token).await

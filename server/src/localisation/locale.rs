@@ -3,7 +3,9 @@ use std::collections::HashMap;
 use fluent_templates::fluent_bundle::FluentValue;
 use fluent_templates::{LanguageIdentifier, langid, static_loader};
 
+use super::get_variant_name;
 use crate::account::Language;
+use crate::messages::MessagePreset;
 
 static_loader! {
     static MESSAGES = {
@@ -74,6 +76,13 @@ impl Locale {
 
     pub fn get_text(self, message_id: &str) -> String {
         self.format_text(message_id, &[])
+    }
+
+    pub fn get_preset_text(self, preset: &MessagePreset) -> String {
+        self.get_text(&format!(
+            "preset-{}",
+            get_variant_name(preset).replace('_', "-")
+        ))
     }
 
     /// `arguments` are `(variable, value)` pairs. On failure, logs and returns `message_id`.

@@ -7,5 +7,7 @@ mod helpers;
 mod account;
 mod auth;
 mod configuration;
+mod finder;
+mod notifications;
 mod openapi;
 mod requests;

@@ -3,6 +3,7 @@ use std::sync::Arc;
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
 use revoir_server::mail::Mail;
+use revoir_server::notifications::Push;
 use revoir_server::photos::DirectoryPhotoStore;
 use revoir_server::server::Server;
 use revoir_server::state::AppState;
@@ -11,7 +12,7 @@ use tempfile::TempDir;
 use tokio::net::TcpListener;
 use uuid::Uuid;
 
-use super::{ApiClient, TestDatabase, wait_until};
+use super::{ApiClient, Finder, TestDatabase, wait_until};
 use crate::fakes::*;
 
 /// A server inside the test's process, with its own port, database and fakes.
@@ -23,6 +24,7 @@ pub struct TestServer {
     pub flight_source: Arc<FakeFlightSource>,
     pub photo_directory: TempDir,
     pub mailer: Arc<FakeMailer>,
+    pub push_gateway: Arc<FakePushGateway>,
     _database: TestDatabase,
 }
 
@@ -49,11 +51,13 @@ impl TestServer {
         let flight_source = Arc::new(FakeFlightSource::default());
         let photo_directory = TempDir::new().unwrap();
         let mailer = Arc::new(FakeMailer::default());
+        let push_gateway = Arc::new(FakePushGateway::default());
         let mut adapters = Adapters {
             flight_source: Some(flight_source.clone()),
             photo_store: Arc::new(DirectoryPhotoStore::new(photo_directory.path().to_owned())),
             apple: None,
             mailer: Some(mailer.clone()),
+            push_gateway: Some(push_gateway.clone()),
         };
         customize(&mut config, &mut adapters);
 
@@ -69,6 +73,7 @@ impl TestServer {
             flight_source,
             photo_directory,
             mailer,
+            push_gateway,
             _database: database,
         }
     }
@@ -93,6 +98,18 @@ impl TestServer {
     /// Runs a statement that arranges state which the API cannot, such as elapsed time.
     pub async fn execute_sql(&self, statement: &'static str) {
         sqlx::query(statement).execute(&self.pool).await.unwrap();
+    }
+
+    pub fn create_finder(&self) -> Finder {
+        Finder::new(&self.client.origin)
+    }
+
+    /// Waits until at least `count` pushes are sent, and returns all of them.
+    pub async fn wait_for_pushes(&self, count: usize) -> Vec<Push> {
+        wait_until("the pushes are sent", async || {
+            Some(self.push_gateway.get_sent_pushes()).filter(|pushes| pushes.len() >= count)
+        })
+        .await
     }
 
     /// Waits until at least `count` mails are sent, and returns all of them.

@@ -1,0 +1,28 @@
+use askama::Template;
+
+use crate::finder::submission::{FINDER_PRESETS, FormError, FormFields};
+use crate::localisation::{Locale, get_variant_name};
+use crate::messages::MAX_MESSAGE_LENGTH;
+
+#[derive(Template)]
+#[template(path = "message_form.html")]
+pub struct MessageForm<'a> {
+    pub locale: Locale,
+    /// `None` posts to the page's own URL.
+    pub action: Option<&'a str>,
+    pub fields: &'a FormFields,
+    pub error: Option<FormError>,
+    pub message_count: usize,
+    /// A closed conversation shows the form only to give back a refused message.
+    pub is_closed: bool,
+}
+
+impl MessageForm<'_> {
+    fn get_heading_id(&self) -> &'static str {
+        if self.message_count == 0 {
+            "form-heading"
+        } else {
+            "form-heading-reply"
+        }
+    }
+}
