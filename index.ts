@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import type { AppConfiguration } from '@/services/adapters';
+import { createNativeAdapters } from '@/services/nativeAdapters';
+
+const adapters = createNativeAdapters();
+// app.config.ts validates this at build time.
+const configuration = Constants.expoConfig?.extra as AppConfiguration;
+
+registerRootComponent(() => createElement(App, { adapters, configuration }));

@@ -1,0 +1,25 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { toCalendarDate } from '@/utils/calendarDate';
+
+import type { DateTimePickerProps } from './dateTimePicker';
+
+/** A day without a daylight saving change, on which every wall-clock time exists. */
+const TIME_REFERENCE_DATE = '2001-01-15';
+
+/** `Date` reads a date with a time as local time, but a date alone as UTC. */
+const toLocalDate = (date: string, time: string) => new Date(`${date}T${time}`);
+
+export function toPickerOptions({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) {
+  if (mode === 'time') return { mode, value: toLocalDate(TIME_REFERENCE_DATE, value) };
+  return {
+    mode,
+    value: toLocalDate(value, '12:00'),
+    minimumDate: minimumDate ? toLocalDate(minimumDate, '00:00') : undefined,
+    maximumDate: maximumDate ? toLocalDate(maximumDate, '23:59') : undefined,
+  };
+}
+
+export function formatPickerValue(date: Date, mode: DateTimePickerProps['mode']): string {
+  return mode === 'date' ? toCalendarDate(date) : lightFormat(date, 'HH:mm');
+}
