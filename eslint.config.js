@@ -70,6 +70,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Jest hoists mock factories above imports, and reloads modules through require.
+    files: ['**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['*.js', 'dev/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
