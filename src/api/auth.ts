@@ -1,43 +1,32 @@
 import type { ApiClient } from './client';
-import type { Language } from './types';
+import type { Schemas } from './types';
 
-export interface Credentials {
-  email: string;
-  password: string;
-}
-
-interface AppleSignIn {
-  identityToken: string;
-  authorizationCode: string;
-  nonce: string;
-  displayName?: string;
-  language?: Language;
-}
+export type Credentials = Schemas['SignInRequest'];
 
 export function getServiceInfo(api: ApiClient) {
-  return api.request((http) => http.GET('/api/v1/service'));
+  return api.request((http) => http.GET('/service'));
 }
 
-export function signUp(api: ApiClient, body: Credentials & { language?: Language }) {
-  return api.request((http) => http.POST('/api/v1/auth/sign-up', { body }));
+export function signUp(api: ApiClient, body: Schemas['SignUpRequest']) {
+  return api.request((http) => http.POST('/auth/sign-up', { body }));
 }
 
 export function signIn(api: ApiClient, body: Credentials) {
-  return api.request((http) => http.POST('/api/v1/auth/sign-in', { body }));
+  return api.request((http) => http.POST('/auth/sign-in', { body }));
 }
 
-export function signInWithApple(api: ApiClient, body: AppleSignIn) {
-  return api.request((http) => http.POST('/api/v1/auth/apple', { body }));
+export function signInWithApple(api: ApiClient, body: Schemas['AppleSignInRequest']) {
+  return api.request((http) => http.POST('/auth/apple', { body }));
 }
 
 export function signOut(api: ApiClient) {
-  return api.request((http) => http.POST('/api/v1/auth/sign-out'));
+  return api.request((http) => http.POST('/auth/sign-out'));
 }
 
 export function requestPasswordReset(api: ApiClient, email: string) {
-  return api.request((http) => http.POST('/api/v1/auth/password-reset', { body: { email } }));
+  return api.request((http) => http.POST('/auth/password-reset', { body: { email } }));
 }
 
-export function confirmPasswordReset(api: ApiClient, body: Credentials & { code: string }) {
-  return api.request((http) => http.POST('/api/v1/auth/password-reset/confirm', { body }));
+export function confirmPasswordReset(api: ApiClient, body: Schemas['PasswordResetConfirmation']) {
+  return api.request((http) => http.POST('/auth/password-reset/confirm', { body }));
 }

@@ -41,7 +41,9 @@ export function createApiClient(
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const { signal } = controller;
-      return await send(createClient<paths>({ baseUrl: apiUrl, fetch, headers, signal }));
+      return await send(
+        createClient<paths>({ baseUrl: `${apiUrl}/api/v1`, fetch, headers, signal }),
+      );
     } catch (cause) {
       const error = new AppError(controller.signal.aborted ? 'timeout' : 'network', { cause });
       onSettled?.(error);

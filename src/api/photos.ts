@@ -10,13 +10,13 @@ export function uploadPhoto(api: ApiClient, id: string, photoId: string, file: B
     body: { photoId, file: '' },
     bodySerializer: () => form,
   };
-  return api.request((http) => http.PUT('/api/v1/items/{id}/photo', options), PHOTO_TIMEOUT_MS);
+  return api.request((http) => http.PUT('/items/{id}/photo', options), PHOTO_TIMEOUT_MS);
 }
 
 export async function downloadPhoto(api: ApiClient, id: string, photoId: string) {
   const buffer = await api.request(
     (http) =>
-      http.GET('/api/v1/items/{id}/photos/{photoId}', {
+      http.GET('/items/{id}/photos/{photoId}', {
         params: { path: { id, photoId } },
         parseAs: 'arrayBuffer',
       }),
@@ -27,6 +27,6 @@ export async function downloadPhoto(api: ApiClient, id: string, photoId: string)
 
 export function removePhoto(api: ApiClient, id: string) {
   return ignoreNotFound(
-    api.request((http) => http.DELETE('/api/v1/items/{id}/photo', { params: { path: { id } } })),
+    api.request((http) => http.DELETE('/items/{id}/photo', { params: { path: { id } } })),
   );
 }

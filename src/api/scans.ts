@@ -16,39 +16,39 @@ interface ScanQuery extends ScanFilter {
 }
 
 export function listScans(api: ApiClient, query: ScanQuery) {
-  return api.request((http) => http.GET('/api/v1/scans', { params: { query } }));
+  return api.request((http) => http.GET('/scans', { params: { query } }));
 }
 
 /** Resolves with null when the scan was deleted with its item. */
 export function getScan(api: ApiClient, id: string) {
   return ignoreNotFound(
-    api.request((http) => http.GET('/api/v1/scans/{id}', { params: { path: { id } } })),
+    api.request((http) => http.GET('/scans/{id}', { params: { path: { id } } })),
   );
 }
 
 export async function listMessages(api: ApiClient, id: string) {
   const { messages } = await api.request((http) =>
-    http.GET('/api/v1/scans/{id}/messages', { params: { path: { id } } }),
+    http.GET('/scans/{id}/messages', { params: { path: { id } } }),
   );
   return messages;
 }
 
 export function sendMessage(api: ApiClient, id: string, body: NewMessage) {
   return api.request((http) =>
-    http.POST('/api/v1/scans/{id}/messages', { params: { path: { id } }, body }),
+    http.POST('/scans/{id}/messages', { params: { path: { id } }, body }),
   );
 }
 
 export function markScanRead(api: ApiClient, id: string, readUntil: string) {
   return ignoreNotFound(
     api.request((http) =>
-      http.PUT('/api/v1/scans/{id}/read', { params: { path: { id } }, body: { readUntil } }),
+      http.PUT('/scans/{id}/read', { params: { path: { id } }, body: { readUntil } }),
     ),
   );
 }
 
 export function closeConversation(api: ApiClient, id: string) {
   return ignoreNotFound(
-    api.request((http) => http.POST('/api/v1/scans/{id}/close', { params: { path: { id } } })),
+    api.request((http) => http.POST('/scans/{id}/close', { params: { path: { id } } })),
   );
 }

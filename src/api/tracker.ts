@@ -1,17 +1,18 @@
 import { ignoreNotFound, type ApiClient } from './client';
+import type { Schemas } from './types';
 
 export function getTracker(api: ApiClient) {
-  return api.request((http) => http.GET('/api/v1/tracker'));
+  return api.request((http) => http.GET('/tracker'));
 }
 
-export function saveTracker(api: ApiClient, body: { id: string; serial: string }) {
-  return api.request((http) => http.PUT('/api/v1/tracker', { body }));
+export function saveTracker(api: ApiClient, body: Schemas['TrackerRegistration']) {
+  return api.request((http) => http.PUT('/tracker', { body }));
 }
 
 export function removeTracker(api: ApiClient) {
-  return ignoreNotFound(api.request((http) => http.DELETE('/api/v1/tracker')));
+  return ignoreNotFound(api.request((http) => http.DELETE('/tracker')));
 }
 
-export function assignTracker(api: ApiClient, body: { id: string; itemId: string; from: string }) {
-  return api.request((http) => http.POST('/api/v1/tracker/assignments', { body }));
+export function assignTracker(api: ApiClient, body: Schemas['NewTrackerAssignment']) {
+  return api.request((http) => http.POST('/tracker/assignments', { body }));
 }
