@@ -5,8 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useNotificationChannels } from '@/hooks/useNotificationChannels';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { AddFlightScreen } from '@/screens/flights/add/AddFlightScreen';
+import { FlightScreen } from '@/screens/flights/FlightScreen';
+import { LinkFlightScreen } from '@/screens/flights/LinkFlightScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { RejectedChangesScreen } from '@/screens/sync/RejectedChangesScreen';
+import { TrackerFormScreen } from '@/screens/tracker/TrackerFormScreen';
 import { useOptionalAccount, useSessionStatus } from '@/store';
 import { useTheme } from '@/theme';
 
@@ -60,6 +64,10 @@ export function RootNavigator() {
             {/* Scans and claims */}
 
             {/* Flights and tracker */}
+            <Stack.Screen name="Flight" component={FlightScreen} />
+            <Stack.Screen name="AddFlight" component={AddFlightScreen} options={modalOptions} />
+            <Stack.Screen name="LinkFlight" component={LinkFlightScreen} options={modalOptions} />
+            <Stack.Screen name="TrackerForm" component={TrackerFormScreen} options={modalOptions} />
 
             {/* Settings */}
           </>

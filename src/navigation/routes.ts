@@ -34,6 +34,9 @@ export type RootStackParamList = {
   /** `itemId` preselects that item. */
   AddFlight: { itemId?: string } | undefined;
   LinkFlight: { itemId: string };
+  Flight: { flightId: string };
+  /** With `itemId` the tracker is also assigned to that item. */
+  TrackerForm: { itemId?: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
@@ -42,7 +45,7 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook
+   
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends RootStackParamList {}

@@ -10,6 +10,7 @@ export const common = {
   delete: 'Delete',
   retry: 'Try again',
   seeAll: 'See all',
+  showMore: 'Show more',
   optional: 'Optional',
   loading: 'Loading',
   pending: 'Pending',

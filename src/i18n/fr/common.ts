@@ -13,6 +13,7 @@ export const common: Translation<typeof english> = {
   delete: 'Supprimer',
   retry: 'Réessayer',
   seeAll: 'Tout voir',
+  showMore: 'Afficher plus',
   optional: 'Facultatif',
   loading: 'Chargement',
   pending: 'En attente',

@@ -8,6 +8,7 @@ import { ScreenFrame, useContentStyle } from '@/components/shared/Screen';
 import { SyncGate } from '@/components/shared/SyncGate';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { useFlightRefresh } from '@/screens/flights/useFlightRefresh';
 import { useAccount, useItems, useSyncStatus } from '@/store';
 
 import { DashboardNotices } from './DashboardNotices';
@@ -22,6 +23,7 @@ export function DashboardScreen() {
   const contentStyle = useContentStyle();
   const { displayName } = useAccount();
   const { lastSyncAt } = useSyncStatus();
+  const refreshFlights = useFlightRefresh();
   const items = useItems();
   const lostItems = useMemo(() => items.filter((item) => item.status === 'lost'), [items]);
   const sortedItems = useMemo(
@@ -54,7 +56,7 @@ export function DashboardScreen() {
         renderItem={renderItemCard}
         initialNumToRender={6}
         contentContainerStyle={contentStyle}
-        refreshControl={<SyncRefreshControl />}
+        refreshControl={<SyncRefreshControl task={refreshFlights} />}
         ListHeaderComponent={<DashboardNotices hasItems={items.length > 0} />}
         ListEmptyComponent={
           <SyncGate tileSize={ITEM_TILE_SIZE}>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Nfc from 'lucide-react-native/icons/nfc';
+import Plane from 'lucide-react-native/icons/plane';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Item } from '@/api/types';
 import { Icon, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { FlightStatusText } from '@/screens/flights/FlightStatusText';
+import { useCurrentFlight } from '@/screens/flights/useCurrentFlight';
 import { useUserState } from '@/store';
 import { spacing, type ColorName } from '@/theme';
 
@@ -16,6 +19,7 @@ import { spacing, type ColorName } from '@/theme';
 export function ItemFacts({ item }: { item: Item }) {
   const { t } = useTranslation();
   const { formatAge } = useDateFormatter();
+  const flight = useCurrentFlight(item.id);
   const isLastScanLocated = useUserState(({ view }) =>
     Boolean(view.scans.scans.find((scan) => scan.itemId === item.id)?.locatedAt),
   );
@@ -31,7 +35,12 @@ export function ItemFacts({ item }: { item: Item }) {
         <Fact icon={Nfc}>{t('dashboard.lastScan', { age: formatAge(item.lastScanAt) })}</Fact>
       )}
       {item.idTagCode && !item.lastScanAt && <Fact icon={Nfc}>{t('dashboard.neverScanned')}</Fact>}
-      {isLastScanLocated && <Fact icon={MapPin}>{t('dashboard.locationShared')}</Fact>}
+      {flight && (
+        <Fact icon={Plane}>
+          <FlightStatusText flight={flight} />
+        </Fact>
+      )}
+      {!flight && isLastScanLocated && <Fact icon={MapPin}>{t('dashboard.locationShared')}</Fact>}
     </View>
   );
 }

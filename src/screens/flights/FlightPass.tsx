@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Gradient, Perforation, Text } from '@/components/ui';
+import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { gradients, spacing } from '@/theme';
+import { formatFlightNumber } from '@/utils/flightNumber';
+
+import { FlightFacts } from './FlightFacts';
+import { FlightRoute } from './FlightRoute';
+import type { FlightDetails } from './flightSchedule';
+import { FlightStatusBadge } from './FlightStatusBadge';
+
+interface FlightPassProps {
+  flight: FlightDetails;
+  /** Leaves out the coloured header, the gate and the terminal. */
+  isCompact?: boolean;
+  /** The part below the tear line. */
+  children?: ReactNode;
+}
+
+/** A flight drawn as a boarding pass. */
+export function FlightPass({ flight, isCompact = false, children }: FlightPassProps) {
+  const { formatDay, formatDate, formatWeekdayDate } = useDateFormatter();
+  const [day, date] = [formatDay(flight.date), formatDate(flight.date)];
+
+  return (
+    <Card>
+      <View style={[styles.header, isCompact && styles.compactHeader]}>
+        {!isCompact && <Gradient colors={gradients.pass} direction="horizontal" />}
+        <View style={styles.title}>
+          <Text variant="cardTitle" color={isCompact ? 'text' : 'onPrimary'}>
+            {formatFlightNumber(flight.flightIata)}
+          </Text>
+          <Text weight="medium" color={isCompact ? 'secondaryText' : 'onPrimary'}>
+            {day === date ? formatWeekdayDate(flight.date) : day}
+          </Text>
+        </View>
+        <FlightStatusBadge flight={flight} />
+      </View>
+      <View style={[styles.body, isCompact && styles.compactBody, !children && styles.lastPart]}>
+        <FlightRoute flight={flight} isCompact={isCompact} />
+        {!isCompact && !flight.isManual && <FlightFacts flight={flight} />}
+      </View>
+      {children && (
+        <>
+          <Perforation />
+          <View style={styles.stub}>{children}</View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.s,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.l + spacing.xxs,
+  },
+  compactHeader: { paddingBottom: 0 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: spacing.m,
+  },
+  body: { gap: spacing.l, padding: spacing.xl, paddingBottom: spacing.xs },
+  compactBody: { paddingTop: spacing.m, paddingBottom: 0 },
+  lastPart: { paddingBottom: spacing.xl },
+  stub: {
+    gap: spacing.m,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.l,
+  },
+});

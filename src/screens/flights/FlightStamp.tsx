@@ -1,0 +1,44 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Flight } from '@/api/types';
+import { SyncBadge } from '@/components/shared/SyncBadge';
+import { Icon, Text } from '@/components/ui';
+import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { useIsOffline } from '@/store';
+import { spacing } from '@/theme';
+
+import { isRefreshable } from './flightSchedule';
+import { FLIGHT_REFRESH_INTERVAL_MS } from './useFlightRefresh';
+
+/** How old the flight's data is. It is highlighted when a refresh is due and has not happened. */
+export function FlightStamp({ flight }: { flight: Flight }) {
+  const { t } = useTranslation();
+  const { now, formatStamp } = useDateFormatter();
+  const isOffline = useIsOffline();
+  const hasMissedRefresh =
+    now.getTime() - Date.parse(flight.fetchedAt) > 2 * FLIGHT_REFRESH_INTERVAL_MS;
+  const isStale = isRefreshable(flight, now) && (isOffline || hasMissedRefresh);
+  const color = isStale ? 'warningText' : 'mutedText';
+  const statusIcon = isStale ? CloudOff : RefreshCw;
+
+  return (
+    <View style={styles.stamp}>
+      <Icon icon={flight.isManual ? PenLine : statusIcon} size={14} color={color} />
+      <Text variant="small" color={color} style={styles.text}>
+        {flight.isManual
+          ? t('flights.noLiveStatus')
+          : t('flights.asOf', { stamp: formatStamp(flight.fetchedAt) })}
+      </Text>
+      <SyncBadge operationKey={`flights/${flight.id}`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  text: { flex: 1 },
+});

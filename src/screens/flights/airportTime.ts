@@ -1,0 +1,43 @@
+export interface AirportTime {
+  /** `YYYY-MM-DD` */
+  date: string;
+  /** `HH:mm` */
+  time: string;
+  /** The device does not know the airport's time zone, so this is the time in UTC. */
+  isUtcFallback: boolean;
+}
+
+// Constructing a DateTimeFormat is slow on Hermes.
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** What the clocks at an airport show at `instant`. */
+export function toAirportTime(instant: string, timeZone: string): AirportTime {
+  const format = getFormat(timeZone);
+  if (!format) return { ...toAirportTime(instant, 'UTC'), isUtcFallback: true };
+  const parts = format.formatToParts(new Date(instant));
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}`, isUtcFallback: false };
+}
+
+/** Null for a zone that is newer than the device's database, such as Europe/Kyiv on Android 11. */
+function getFormat(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    const format =
+      formatsByTimeZone.get(timeZone) ??
+      new Intl.DateTimeFormat('en-GB', {
+        timeZone,
+        year: 'numeric',
+        month: '2-digit',
+        day: '2-digit',
+        hour: '2-digit',
+        minute: '2-digit',
+        hourCycle: 'h23',
+      });
+    formatsByTimeZone.set(timeZone, format);
+    return format;
+  } catch {
+    return null;
+  }
+}

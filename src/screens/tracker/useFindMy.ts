@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+import { useRunAction } from '@/hooks/useRunAction';
+import { useAdapters } from '@/services/AdaptersContext';
+
+/** `hasFindMy` is null until the system has answered. */
+export function useFindMy() {
+  const { systemLinks } = useAdapters();
+  const runAction = useRunAction();
+  const [hasFindMy, setHasFindMy] = useState<boolean | null>(null);
+
+  useEffect(() => {
+    systemLinks.canOpenFindMy().then(setHasFindMy, () => setHasFindMy(false));
+  }, [systemLinks]);
+
+  return { hasFindMy, openFindMy: () => runAction(systemLinks.openFindMy()) };
+}
+
+export type FindMy = ReturnType<typeof useFindMy>;
