@@ -54,7 +54,7 @@ function checkAppBundles(): void {
   }
 }
 
-/** The debug profile compiles the same sources as a release, and shares the tests' build. */
+/** The debug profile compiles the same sources as a release, in a fraction of the time. */
 function checkServerBinary(): void {
   const messages = execFileSync(
     'cargo',

@@ -1,5 +1,5 @@
 :root {
-  --preview-font: Inter, system-ui, sans-serif;
+  --preview-font: Inter_400Regular, system-ui, sans-serif;
   --inset-top: 54px;
   --inset-bottom: 28px;
   --system-text: #111827;
@@ -40,7 +40,9 @@
 }
 .system-clock::before {
   content: '9:41';
-  font: 600 16px var(--preview-font);
+  font:
+    16px Inter_600SemiBold,
+    var(--preview-font);
 }
 .system-island {
   width: 118px;
@@ -111,7 +113,9 @@
 .preview-apple-button {
   width: 100%;
   border: 0;
-  font: 600 17px var(--preview-font);
+  font:
+    17px Inter_600SemiBold,
+    var(--preview-font);
   cursor: pointer;
 }
 .preview-document {
@@ -131,7 +135,9 @@
   background: var(--system-surface);
   color: var(--system-text);
   color-scheme: light dark;
-  font: 600 17px var(--preview-font);
+  font:
+    17px Inter_600SemiBold,
+    var(--preview-font);
 }
 .preview-picker form {
   display: grid;

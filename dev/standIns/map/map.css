@@ -75,7 +75,9 @@
   translate: -50% -50%;
   white-space: nowrap;
   color: var(--label);
-  font: 500 12px var(--preview-font);
+  font:
+    12px Inter_500Medium,
+    var(--preview-font);
   text-shadow: 0 0 3px var(--land);
 }
 .map-label::before {
@@ -83,7 +85,7 @@
 }
 .map-city {
   font-size: 16px;
-  font-weight: 700;
+  font-family: Inter_700Bold, var(--preview-font);
 }
 .map-marker {
   position: absolute;
