@@ -1,1 +1,71 @@
-export const auth = {} as const;
+export const auth = {
+  fields: {
+    email: 'Email',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{min}} characters.',
+    code: '6-digit code',
+    name: 'Your name',
+    nameHint: 'Finders never see it.',
+    phone: 'Phone number',
+    contactEmail: 'Contact email',
+    sharePhone: 'Show my number to finders',
+    shareEmail: 'Show my email to finders',
+  },
+  validation: {
+    emailRequired: 'Enter your email.',
+    emailInvalid: 'Enter an email like name@example.com.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least {{min}} characters.',
+    passwordTooLong: 'Use {{max}} characters at most.',
+    codeInvalid: 'Enter the 6 digits from the email.',
+    nameRequired: 'Enter your name.',
+    nameTooLong: 'Use {{max}} characters at most.',
+    phoneInvalid: 'Check the number and add its country code, as in +33 6 39 98 12 34.',
+    sharedPhoneRequired: 'Enter a number, or stop showing it to finders.',
+    sharedEmailRequired: 'Enter an email, or stop showing it to finders.',
+  },
+  signIn: {
+    title: 'Welcome back',
+    submit: 'Sign in',
+    inProgress: 'Signing in',
+    forgotPassword: 'Forgot password?',
+    noAccount: 'New to Revoir?',
+    createAccount: 'Create an account',
+  },
+  signUp: {
+    title: 'Create your account',
+    submit: 'Create account',
+    hasAccount: 'Already have an account?',
+    signInInstead: 'Sign in with this email',
+  },
+  signOutReasons: {
+    session_expired: {
+      title: 'Your session has ended',
+      message: 'Sign in again. Changes you made on this phone are kept.',
+    },
+    account_deleted: {
+      title: 'Your account has been deleted',
+      message: 'Your data is erased and your tags are released.',
+    },
+  },
+  code: {
+    send: 'Send code',
+    title: 'Check your email',
+    resend: 'Send a new code',
+    resent: 'New code requested. Use the latest email.',
+  },
+  reset: {
+    title: 'Reset password',
+    requestTitle: 'Forgot your password?',
+    requestMessage: 'We’ll email you a code so that you can choose a new one.',
+    codeMessage: 'If {{email}} has an account, a code is on its way.',
+    submit: 'Save and sign in',
+    unavailableTitle: 'No reset by email',
+    unavailableMessage:
+      'This Revoir service doesn’t send email, so it can’t send you a code. Ask the people who run it for help.',
+    backToSignIn: 'Back to sign-in',
+  },
+  passwordChanged: 'Password changed',
+} as const;

@@ -1,1 +1,9 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'Stay reachable',
+  subtitle: 'Choose how someone who finds your things can reach you.',
+  alertsPrompt: 'Your phone will ask for permission.',
+  alertsGranted: 'Know the moment a tag is scanned.',
+  continue: 'Continue',
+  continueAnyway: 'Continue anyway',
+  switchAccount: 'Use another account',
+} as const;

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconTile, Rings, Text } from '@/components/ui';
+import { spacing, type Tone } from '@/theme';
+
+/** Below this window height the icon would push the first field under the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 640;
+
+interface FormIntroductionProps {
+  icon: LucideIcon;
+  tone?: Extract<Tone, 'primary' | 'lost'>;
+  title: string;
+  message: string;
+}
+
+export function FormIntroduction({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+}: FormIntroductionProps) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.introduction}>
+      {height >= MIN_HEIGHT_FOR_ICON && (
+        <View style={styles.icon}>
+          <Rings size={124} color={tone}>
+            <IconTile icon={icon} tone={tone} size={54} isRound />
+          </Rings>
+        </View>
+      )}
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="body" color="secondaryText" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.s, paddingHorizontal: spacing.m, marginBottom: spacing.m },
+  icon: { alignItems: 'center', marginBottom: spacing.m },
+});
