@@ -4,11 +4,21 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useNotificationChannels } from '@/hooks/useNotificationChannels';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { AddFlightScreen } from '@/screens/flights/add/AddFlightScreen';
 import { FlightScreen } from '@/screens/flights/FlightScreen';
 import { LinkFlightScreen } from '@/screens/flights/LinkFlightScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { AlertEmailCodeScreen } from '@/screens/settings/AlertEmailCodeScreen';
+import { AlertEmailFormScreen } from '@/screens/settings/AlertEmailFormScreen';
+import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
+import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { EmailAlertsScreen } from '@/screens/settings/EmailAlertsScreen';
+import { FinderPreviewScreen } from '@/screens/settings/finderPreview/FinderPreviewScreen';
 import { RejectedChangesScreen } from '@/screens/sync/RejectedChangesScreen';
 import { TrackerFormScreen } from '@/screens/tracker/TrackerFormScreen';
 import { useOptionalAccount, useSessionStatus } from '@/store';
@@ -49,6 +59,9 @@ export function RootNavigator() {
         {!account && (
           <Stack.Group>
             <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
           </Stack.Group>
         )}
         {account?.onboardingCompleted === false && (
@@ -70,6 +83,25 @@ export function RootNavigator() {
             <Stack.Screen name="TrackerForm" component={TrackerFormScreen} options={modalOptions} />
 
             {/* Settings */}
+            <Stack.Screen
+              name="ContactDetails"
+              component={ContactDetailsScreen}
+              options={modalOptions}
+            />
+            <Stack.Screen name="FinderPreview" component={FinderPreviewScreen} />
+            <Stack.Screen name="EmailAlerts" component={EmailAlertsScreen} />
+            <Stack.Screen name="AlertEmailForm" component={AlertEmailFormScreen} />
+            <Stack.Screen name="AlertEmailCode" component={AlertEmailCodeScreen} />
+            <Stack.Screen
+              name="ChangePassword"
+              component={ChangePasswordScreen}
+              options={modalOptions}
+            />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+              options={modalOptions}
+            />
           </>
         )}
       </Stack.Navigator>

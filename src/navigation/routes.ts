@@ -12,9 +12,22 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   // Account
-  SignIn: undefined;
+  /** `email` carries what the user has typed from one form to the next. */
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   Onboarding: undefined;
+
+  // Settings
   ContactDetails: undefined;
+  FinderPreview: undefined;
+  EmailAlerts: { email: string };
+  AlertEmailForm: undefined;
+  AlertEmailCode: { email: string };
+  ChangePassword: undefined;
+  UserGuide: undefined;
+  DeleteAccount: undefined;
 
   // Home
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -45,7 +58,6 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
 >;
 
 declare global {
-   
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends RootStackParamList {}

@@ -1,10 +1,69 @@
-import { LoadingState } from '@/components/shared/LoadingState';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProfileFields } from '@/components/shared/account/ProfileFields';
+import { ScanNotificationsRow } from '@/components/shared/account/ScanNotificationsRow';
+import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
+import { Button, Card, Illustration, SegmentedControl, Text } from '@/components/ui';
+import { useLanguageChoice } from '@/hooks/useLanguageChoice';
+import { useSignOutPrompt } from '@/hooks/useSignOutPrompt';
+import { spacing } from '@/theme';
+
+import { UnreachableWarning } from './UnreachableWarning';
+import { useOnboardingForm } from './useOnboardingForm';
 
 export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { form, permission, isReachable } = useOnboardingForm();
+  const languageChoice = useLanguageChoice();
+  const confirmSignOut = useSignOutPrompt();
+
   return (
-    <Screen>
-      <LoadingState />
+    <Screen
+      footer={
+        <SubmitFooter
+          form={form}
+          label={t(isReachable ? 'onboarding.continue' : 'onboarding.continueAnyway')}
+        />
+      }
+    >
+      <View style={styles.topBar}>
+        <Illustration name="logo" size={40} />
+        <SegmentedControl {...languageChoice} />
+      </View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="pageTitle">
+          {t('onboarding.title')}
+        </Text>
+        <Text color="secondaryText">{t('onboarding.subtitle')}</Text>
+      </View>
+      <ProfileFields form={form} />
+      <Card>
+        <ScanNotificationsRow
+          permission={permission}
+          subtitle={t(
+            permission === 'granted' ? 'onboarding.alertsGranted' : 'onboarding.alertsPrompt',
+          )}
+        />
+      </Card>
+      {!isReachable && <UnreachableWarning form={form} permission={permission} />}
+      <Button
+        label={t('onboarding.switchAccount')}
+        variant="ghost"
+        shape="compact"
+        onPress={confirmSignOut}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topBar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  titles: { gap: spacing.xxs },
+});
