@@ -37,7 +37,8 @@ pub async fn notify_owner(state: &AppState, scan_id: Uuid) -> anyhow::Result<()>
         .await?;
     }
 
-    let is_silent = !acquire_audible_push(&state.rate_limits, &scan);
+    let is_silent =
+        !scan.has_owner_reply && !acquire_audible_push(&state.rate_limits, &scan.tag_code);
     let sends = devices
         .iter()
         .map(|device| send_push(state, &scan, device, is_silent));
@@ -94,15 +95,10 @@ pub async fn send_alert_email(state: &AppState, scan_id: Uuid) -> anyhow::Result
 }
 
 /// Counts a push against its tag's limits, and returns whether it may make a sound.
-fn acquire_audible_push(limits: &RateLimits, scan: &ScanState) -> bool {
+fn acquire_audible_push(limits: &RateLimits, tag_code: &str) -> bool {
     // Every push opens the interval, so that the first one past the hourly limit is silent.
-    let is_first_in_interval = limits
-        .audible_pushes_past_limit
-        .acquire(&scan.tag_code)
-        .is_ok();
-    scan.has_owner_reply
-        || limits.audible_pushes.acquire(&scan.tag_code).is_ok()
-        || is_first_in_interval
+    let is_first_in_interval = limits.audible_pushes_past_limit.acquire(tag_code).is_ok();
+    limits.audible_pushes.acquire(tag_code).is_ok() || is_first_in_interval
 }
 
 async fn send_push(
@@ -127,4 +123,24 @@ async fn send_push(
         transaction.commit().await?;
     }
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use std::time::Duration;
+
+    use super::*;
+    use crate::rate_limit::RateLimiter;
+
+    #[test]
+    fn one_push_per_interval_is_audible_past_the_hourly_limit() {
+        let limits = RateLimits {
+            audible_pushes: RateLimiter::new("pushes", 0, Duration::from_secs(3600)),
+            ..RateLimits::default()
+        };
+
+        let results = [(); 3].map(|()| acquire_audible_push(&limits, "AAA-7K2Q"));
+
+        assert_eq!(results, [true, false, false]);
+    }
 }
