@@ -5,13 +5,16 @@ use std::{io::Cursor, sync::Arc};
 
 use axum::body::Bytes;
 use image::{
-    DynamicImage, ImageDecoder, ImageError, ImageReader, Rgb, RgbImage, codecs::jpeg::JpegEncoder,
+    DynamicImage, ImageDecoder, ImageError, ImageReader, Limits, Rgb, RgbImage,
+    codecs::jpeg::JpegEncoder,
 };
 use tokio::{sync::Semaphore, task::spawn_blocking};
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_MEGAPIXELS: u64 = 50;
+/// Bounds compressed metadata, such as a PNG's colour profile. It does not cover the pixels.
+const MAX_DECODER_BUFFER_BYTES: u64 = 32_000_000;
 const MAX_STORED_SIDE_PIXELS: u32 = 2048;
 const JPEG_QUALITY: u8 = 85;
 /// A decoded image at the pixel limit takes 150 to 400 MB.
@@ -48,11 +51,13 @@ impl PhotoEncoder {
 
 /// Returns the image upright and no larger than it is stored.
 fn decode_image(upload: &[u8]) -> ApiResult<DynamicImage> {
-    let mut decoder = ImageReader::new(Cursor::new(upload))
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_DECODER_BUFFER_BYTES);
+    let mut reader = ImageReader::new(Cursor::new(upload))
         .with_guessed_format()
-        .map_err(anyhow::Error::from)?
-        .into_decoder()
-        .map_err(convert_decoding_error)?;
+        .map_err(anyhow::Error::from)?;
+    reader.limits(limits);
+    let mut decoder = reader.into_decoder().map_err(convert_decoding_error)?;
 
     // The header is checked first: a file of a few kilobytes can declare gigabytes of pixels.
     let (width, height) = decoder.dimensions();
