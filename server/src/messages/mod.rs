@@ -8,7 +8,7 @@ mod types;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use append::{AppendError, AppendedMessage, MessageDraft, append_message};
-pub use queries::{list_messages, list_owner_messages};
+pub use queries::list_messages;
 pub use types::{MAX_MESSAGE_LENGTH, Message, MessagePreset, MessageSender};
 
 use crate::state::AppState;

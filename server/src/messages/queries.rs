@@ -17,20 +17,3 @@ pub async fn list_messages(
     .fetch_all(executor)
     .await
 }
-
-/// Returns the messages of all of the owner's conversations, oldest first.
-pub async fn list_owner_messages(
-    executor: impl PgExecutor<'_>,
-    owner_id: Uuid,
-) -> sqlx::Result<Vec<Message>> {
-    sqlx::query_as!(
-        Message,
-        r#"SELECT messages.id, scan_id, sender AS "sender: _", text, preset AS "preset: _",
-                  sent_at AS at
-           FROM messages JOIN scans ON scans.id = scan_id
-           WHERE owner_id = $1 ORDER BY sent_at"#,
-        owner_id,
-    )
-    .fetch_all(executor)
-    .await
-}

@@ -9,7 +9,7 @@ mod types;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use cursor::ScanCursor;
-pub use queries::{ScanFilter, check_scan_owner, find_scans, list_all_scans};
+pub use queries::{ScanFilter, check_scan_owner, find_scans};
 pub use types::Scan;
 
 use crate::state::AppState;

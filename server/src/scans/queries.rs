@@ -19,14 +19,6 @@ pub struct ScanFilter {
     pub limit: Option<i64>,
 }
 
-/// Returns every scan of the owner, newest first.
-pub async fn list_all_scans(
-    executor: impl PgExecutor<'_>,
-    owner_id: Uuid,
-) -> sqlx::Result<Vec<Scan>> {
-    select_scans(executor, owner_id, ScanFilter::default()).await
-}
-
 pub async fn check_scan_owner(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
@@ -54,6 +46,7 @@ pub async fn load_scan(pool: &PgPool, owner_id: Uuid, scan_id: Uuid) -> ApiResul
         .ok_or_else(|| ApiError::not_found("scan"))
 }
 
+/// Returns the owner's scans that match `filter`, newest first.
 pub async fn find_scans(
     pool: &PgPool,
     owner_id: Uuid,
