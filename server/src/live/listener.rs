@@ -16,7 +16,12 @@ const HEALTH_CHECK_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// Forwards notifications to `state.live`, and reconnects after any failure, until shutdown.
 pub fn spawn_listener(state: &AppState) {
-    let listener = run_listener(state.config.database.clone(), state.live.clone());
+    let database = state
+        .config
+        .database
+        .clone()
+        .application_name("revoir-live");
+    let listener = run_listener(database, state.live.clone());
     state
         .tasks
         .spawn(state.shutdown.clone().run_until_cancelled_owned(listener));

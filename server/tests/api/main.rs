@@ -8,6 +8,8 @@ mod account;
 mod auth;
 mod configuration;
 mod finder;
+mod identifiers;
 mod notifications;
 mod openapi;
+mod owner;
 mod requests;
