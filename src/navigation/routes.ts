@@ -3,8 +3,9 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParamList = {
   Home: undefined;
-  /** `itemId` sets the item filter; `scanId` opens that scan's pin. */
-  Scans: { view?: 'map' | 'history'; itemId?: string; scanId?: string } | undefined;
+  /** `itemId` and `dayCount` filter the scans; `scanId` opens that scan's pin. */
+  Scans:
+    { view?: 'map' | 'history'; itemId?: string; dayCount?: number; scanId?: string } | undefined;
   Flights: undefined;
   Tracker: undefined;
   Settings: undefined;

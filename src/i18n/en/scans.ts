@@ -10,7 +10,7 @@ export const scans = {
     unknown: 'Accuracy unknown',
   },
   filters: {
-    items: 'Filter by item',
+    label: 'Filters',
     allItems: 'All items',
     period: 'Period',
     allTime: 'All time',
@@ -45,13 +45,12 @@ export const scans = {
   pin: {
     age: 'Location shared {{age}}. Not a live position.',
     message: 'Message from the finder',
-    latestMessage: 'Latest message',
+    latestMessage: 'Latest: {{message}}',
     reply: 'Reply',
     write: 'Write to the finder',
     viewConversation: 'View conversation',
     copyCoordinates: 'Copy coordinates',
     coordinatesCopied: 'Coordinates copied',
-    missing: 'This scan no longer exists.',
   },
   history: {
     emptyTitle: 'No scans yet',

@@ -13,7 +13,7 @@ export const scans: Translation<typeof english> = {
     unknown: 'Précision inconnue',
   },
   filters: {
-    items: 'Filtrer par objet',
+    label: 'Filtres',
     allItems: 'Tous',
     period: 'Période',
     allTime: 'Toutes dates',
@@ -49,13 +49,12 @@ export const scans: Translation<typeof english> = {
   pin: {
     age: 'Position partagée {{age}}, pas en direct.',
     message: 'Message reçu',
-    latestMessage: 'Dernier message',
+    latestMessage: 'Dernier : {{message}}',
     reply: 'Répondre',
     write: 'Écrire un message',
     viewConversation: 'Voir la conversation',
     copyCoordinates: 'Copier les coordonnées',
     coordinatesCopied: 'Coordonnées copiées',
-    missing: 'Ce scan n’existe plus.',
   },
   history: {
     emptyTitle: 'Aucun scan pour l’instant',

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Item, Scan } from '@/api/types';
+import { ItemStatusBadge } from '@/components/shared/ItemStatusBadge';
+import { ItemTile } from '@/components/shared/ItemTile';
+import { UnreadBadge } from '@/components/shared/UnreadBadge';
+import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { formatAccuracy } from '@/i18n/formatAccuracy';
+import { formatMessage } from '@/i18n/formatMessage';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import type { LocatedScan } from '@/utils/scanLocation';
+
+import { SheetCloseButton } from './MapSheet';
+
+/** About one metre. */
+const COORDINATE_DECIMAL_COUNT = 5;
+
+export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const runAction = useRunAction();
+  const { formatDayAndTime, formatAge } = useDateFormatter();
+  const replyLabel = t(scan.latestMessage ? 'scans.pin.reply' : 'scans.pin.write');
+
+  function copyCoordinates() {
+    const values = [scan.lat, scan.lng].map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT));
+    void runAction(setStringAsync(values.join(', ')), t('scans.pin.coordinatesCopied'));
+  }
+
+  return (
+    <View aria-live="polite" style={styles.details}>
+      <View style={styles.header}>
+        <ItemTile item={item} size={52} />
+        <View style={styles.flexible}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.title}>
+              {item.name}
+            </Text>
+            {item.status !== 'normal' && <ItemStatusBadge status={item.status} />}
+          </View>
+          <Text variant="small" color="secondaryText">
+            {formatDayAndTime(scan.at)} · {formatAccuracy(t, scan.accuracyM)}
+          </Text>
+        </View>
+        <SheetCloseButton />
+      </View>
+      <FinderMessages scan={scan} />
+      <View style={styles.actions}>
+        <Button
+          label={scan.isClosed ? t('scans.pin.viewConversation') : replyLabel}
+          icon={scan.latestMessage && !scan.isClosed ? Reply : MessageCircle}
+          style={styles.flexible}
+          onPress={() => navigation.navigate('Conversation', { scanId: scan.id })}
+        />
+        <IconButton
+          icon={Copy}
+          label={t('scans.pin.copyCoordinates')}
+          color="link"
+          style={styles.copyButton}
+          onPress={copyCoordinates}
+        />
+      </View>
+      <View style={styles.age}>
+        <Icon icon={MapPin} size={14} color="mutedText" />
+        <Text variant="caption" color="mutedText" style={styles.title}>
+          {t('scans.pin.age', { age: formatAge(scan.locatedAt) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The first message usually describes the place, so it stays beside the latest one. */
+function FinderMessages({ scan }: { scan: Scan }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!scan.latestMessage) return null;
+
+  const firstText = formatMessage(t, { preset: scan.messagePreset, text: scan.message });
+  const latestText = formatMessage(t, scan.latestMessage);
+  return (
+    <View style={styles.messages}>
+      <View style={styles.flexible}>
+        <Text variant="caption" color="secondaryText">
+          {t('scans.pin.message')}
+        </Text>
+        <Text variant="body" numberOfLines={3}>
+          {firstText}
+        </Text>
+        {latestText !== firstText && (
+          <Text variant="small" color="secondaryText" numberOfLines={1}>
+            {t('scans.pin.latestMessage', { message: latestText })}
+          </Text>
+        )}
+      </View>
+      {scan.unreadCount > 0 && <UnreadBadge count={scan.unreadCount} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  details: { gap: spacing.l, paddingHorizontal: spacing.xl, paddingBottom: spacing.l },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.l, marginEnd: -spacing.m },
+  flexible: { flex: 1, gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  title: { flexShrink: 1 },
+  messages: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    padding: spacing.l,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
+  actions: { flexDirection: 'row', gap: spacing.m },
+  copyButton: { width: sizes.button, borderRadius: radii.control, backgroundColor: colors.tint },
+  age: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+}));

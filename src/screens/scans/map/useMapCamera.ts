@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapHandle, MapRegion } from '@/services/map/mapView';
+import { getEnclosingRegion, type LocatedScan } from '@/utils/scanLocation';
+
+const MOVE_DURATION_MS = 400;
+
+/**
+ * Keeps `selectedScan` in view above its sheet, and otherwise fits all `scans` when their extent
+ * changes. Closing the sheet leaves the camera where it is.
+ */
+export function useMapCamera(
+  scans: LocatedScan[],
+  selectedScan: LocatedScan | undefined,
+  sheetHeight: number,
+) {
+  const mapRef = useRef<MapHandle>(null);
+  const isMotionReduced = useReducedMotion();
+  const overview = useMemo(() => getEnclosingRegion(scans), [scans]);
+  const selection = selectedScan && getEnclosingRegion([selectedScan]);
+  const [initialRegion] = useState(selection ?? overview);
+
+  const moveToRegion = (region: MapRegion) =>
+    mapRef.current?.moveToRegion(region, isMotionReduced ? 0 : MOVE_DURATION_MS);
+
+  const followOverview = useEffectEvent(() => {
+    if (!selection) moveToRegion(overview);
+  });
+  const overviewKey = JSON.stringify(overview);
+  useEffect(() => followOverview(), [overviewKey]);
+
+  const followSelection = useEffectEvent(() => {
+    if (selection) moveToRegion(selection);
+  });
+  const selectionKey = JSON.stringify(selection);
+  useEffect(() => followSelection(), [selectionKey, sheetHeight]);
+
+  return { mapRef, initialRegion, moveToRegion, showOverview: () => moveToRegion(overview) };
+}
