@@ -11,6 +11,7 @@ import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { AddFlightScreen } from '@/screens/flights/add/AddFlightScreen';
 import { FlightScreen } from '@/screens/flights/FlightScreen';
 import { LinkFlightScreen } from '@/screens/flights/LinkFlightScreen';
+import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { AlertEmailCodeScreen } from '@/screens/settings/AlertEmailCodeScreen';
 import { AlertEmailFormScreen } from '@/screens/settings/AlertEmailFormScreen';
@@ -74,7 +75,12 @@ export function RootNavigator() {
 
             {/* Items and tags */}
 
-            {/* Scans and claims */}
+            {/* Scans and claims. `getId` keeps a draft from moving to another scan's screen. */}
+            <Stack.Screen
+              name="Conversation"
+              component={ConversationScreen}
+              getId={({ params }) => params.scanId}
+            />
 
             {/* Flights and tracker */}
             <Stack.Screen name="Flight" component={FlightScreen} />
