@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 const MINIMUM_TARGET_SIZE = 44;
 
@@ -33,7 +33,8 @@ function findControlDefects(minimumSize: number): string[] {
     });
 }
 
-export async function checkAccessibility(page: Page, stateName: string): Promise<void> {
+/** axe's serious and critical violations, and controls without a role or a large enough target. */
+export async function findAccessibilityDefects(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // The browser's own PDF viewer, inside the preview's stand-in.
     .exclude('.preview-document')
@@ -46,6 +47,5 @@ export async function checkAccessibility(page: Page, stateName: string): Promise
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
     );
   const controlDefects = await page.evaluate(findControlDefects, MINIMUM_TARGET_SIZE);
-
-  expect.soft([...axeDefects, ...controlDefects], `accessibility of ${stateName}`).toEqual([]);
+  return [...axeDefects, ...controlDefects];
 }

@@ -1,11 +1,11 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../../scripts/devServer';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../../e2e/support/environment';
 import { test, type Fixtures, type TestOptions } from '../../e2e/support/fixtures';
-import { checkAccessibility } from './accessibility';
+import { findAccessibilityDefects } from './accessibility';
 
 /** The longest item or display name that the server accepts. */
 export const LONG_NAME = 'Grandmother’s oversized aluminium suitcase with brass straps';
@@ -76,8 +76,10 @@ export function defineScenario(
       for (const variant of variants) {
         await applyVariant(targetPage, variant);
         const name = `${stateName}.${language}-${variant.name}`;
-        if (isAudit) await checkAccessibility(targetPage, name);
-        else {
+        if (isAudit) {
+          const defects = await findAccessibilityDefects(targetPage);
+          expect.soft(defects, `accessibility of ${area}/${name}`).toEqual([]);
+        } else {
           const outputPath = path.join(PROJECT_DIRECTORY, 'screenshots', area, `${name}.png`);
           await targetPage.screenshot({ path: outputPath, fullPage: targetPage !== page });
         }
