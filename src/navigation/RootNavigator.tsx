@@ -12,6 +12,9 @@ import { AddFlightScreen } from '@/screens/flights/add/AddFlightScreen';
 import { FlightScreen } from '@/screens/flights/FlightScreen';
 import { LinkFlightScreen } from '@/screens/flights/LinkFlightScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
+import { ItemDetailScreen } from '@/screens/items/ItemDetailScreen';
+import { ItemFormScreen } from '@/screens/items/ItemFormScreen';
+import { LossDetailsScreen } from '@/screens/items/LossDetailsScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { AlertEmailCodeScreen } from '@/screens/settings/AlertEmailCodeScreen';
 import { AlertEmailFormScreen } from '@/screens/settings/AlertEmailFormScreen';
@@ -21,6 +24,11 @@ import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { EmailAlertsScreen } from '@/screens/settings/EmailAlertsScreen';
 import { FinderPreviewScreen } from '@/screens/settings/finderPreview/FinderPreviewScreen';
 import { RejectedChangesScreen } from '@/screens/sync/RejectedChangesScreen';
+import { ChooseTagScreen } from '@/screens/tags/ChooseTagScreen';
+import { LinkTagScreen } from '@/screens/tags/LinkTagScreen';
+import { MakeTagScreen } from '@/screens/tags/MakeTagScreen';
+import { TagLabelScreen } from '@/screens/tags/TagLabelScreen';
+import { WriteStickerScreen } from '@/screens/tags/WriteStickerScreen';
 import { TrackerFormScreen } from '@/screens/tracker/TrackerFormScreen';
 import { useOptionalAccount, useSessionStatus } from '@/store';
 import { useTheme } from '@/theme';
@@ -74,6 +82,16 @@ export function RootNavigator() {
             <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
 
             {/* Items and tags */}
+            <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+            <Stack.Group screenOptions={modalOptions}>
+              <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+              <Stack.Screen name="LossDetails" component={LossDetailsScreen} />
+              <Stack.Screen name="LinkTag" component={LinkTagScreen} />
+              <Stack.Screen name="ChooseTag" component={ChooseTagScreen} />
+              <Stack.Screen name="MakeTag" component={MakeTagScreen} />
+              <Stack.Screen name="TagLabel" component={TagLabelScreen} />
+              <Stack.Screen name="WriteSticker" component={WriteStickerScreen} />
+            </Stack.Group>
 
             {/* Scans and claims. `getId` keeps a draft from moving to another scan's screen. */}
             <Stack.Screen

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { IssuedTagCode } from '@/api/types';
+import type { ItemSummary, TagChoice } from '@/screens/tags/tagChoice';
+
 export type TabParamList = {
   Home: undefined;
   /** `itemId` and `dayCount` filter the scans; `scanId` opens that scan's pin. */
@@ -35,10 +38,17 @@ export type RootStackParamList = {
   RejectedChanges: undefined;
 
   // Items and tags
-  /** Without `itemId` the form adds an item. */
-  ItemForm: { itemId?: string } | undefined;
+  /** Without `itemId` the form adds an item. `ChooseTag` sets `tagChoice`. */
+  ItemForm: { itemId?: string; tagChoice?: TagChoice } | undefined;
   ItemDetail: { itemId: string };
+  LossDetails: { itemId: string };
   LinkTag: { itemId: string };
+  /** `draft` holds the item form's unsaved values. */
+  ChooseTag: { itemId?: string; draft: ItemSummary };
+  MakeTag: { itemId: string };
+  TagLabel: { itemId: string };
+  /** Without `issuedTag` the sticker gets the item's current code. */
+  WriteSticker: { itemId: string; issuedTag?: IssuedTagCode; shouldOverwrite?: boolean };
 
   // Scans and claims
   Conversation: { scanId: string };

@@ -11,13 +11,22 @@ const RING_RADII = [49.5, 40, 30.5];
 interface RingsProps {
   size: number;
   color?: ColorName;
+  /** A colour outside the theme, such as an item's. It replaces `color`. */
+  tintColor?: string;
   isPulsing?: boolean;
   children?: ReactNode;
 }
 
 /** Three concentric radio waves behind `children`. */
-export function Rings({ size, color = 'primary', isPulsing = false, children }: RingsProps) {
+export function Rings({
+  size,
+  color = 'primary',
+  tintColor,
+  isPulsing = false,
+  children,
+}: RingsProps) {
   const { colors, isDark } = useTheme();
+  const ringColor = tintColor ?? colors[color];
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       <Pulse isActive={isPulsing} maxScale={1.08} minOpacity={0.6} style={StyleSheet.absoluteFill}>
@@ -28,9 +37,9 @@ export function Rings({ size, color = 'primary', isPulsing = false, children }: 
               cx={50}
               cy={50}
               r={radius}
-              fill={colors[color]}
+              fill={ringColor}
               fillOpacity={isDark ? 0.09 : 0.05}
-              stroke={colors[color]}
+              stroke={ringColor}
               strokeOpacity={0.16}
               strokeWidth={100 / size}
             />

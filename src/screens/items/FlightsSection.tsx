@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, Section } from '@/components/ui';
+import { LinkedFlightRow } from '@/screens/flights/LinkedFlightRow';
+import { useItemFlights } from '@/store';
+
+export function FlightsSection({ itemId }: { itemId: string }) {
+  const { t } = useTranslation();
+  const flights = useItemFlights(itemId);
+  if (flights.length === 0) return null;
+  return (
+    <Section title={t('common.tabs.flights')}>
+      <RowGroup leadingSize={40}>
+        {flights.map((flight) => (
+          <LinkedFlightRow key={flight.id} flight={flight} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

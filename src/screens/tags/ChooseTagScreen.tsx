@@ -1,0 +1,26 @@
+import type { RootScreenProps } from '@/navigation/routes';
+import { playOutcomeHaptic } from '@/utils/haptics';
+
+import type { IdentifiedTag } from './tagChoice';
+import { TagEntry } from './TagEntry';
+import { useTagPrompts } from './useTagPrompts';
+
+/** Returns a tag to the item form, which links it when the item is saved. */
+export function ChooseTagScreen({ route, navigation }: RootScreenProps<'ChooseTag'>) {
+  const { itemId, draft } = route.params;
+  const { confirmLink } = useTagPrompts(itemId);
+
+  async function returnIdentifiedTag(tag: IdentifiedTag) {
+    if (!(await confirmLink(tag.tagCode)) || !navigation.isFocused()) return;
+    playOutcomeHaptic('success');
+    navigation.popTo('ItemForm', { tagChoice: tag }, { merge: true });
+  }
+
+  return (
+    <TagEntry
+      item={draft}
+      onSubmit={returnIdentifiedTag}
+      onMakeTag={() => navigation.popTo('ItemForm', { tagChoice: 'makeOwnTag' }, { merge: true })}
+    />
+  );
+}
