@@ -95,6 +95,16 @@ export class Owner {
     return (await this.sendRequest<{ scans: Schemas['Scan'][] }>('GET', '/scans')).scans;
   }
 
+  async replyToLatestScan(content: Omit<Schemas['NewMessage'], 'id'>): Promise<void> {
+    const [scan] = await this.listScans();
+    await this.sendRequest('POST', `/scans/${scan!.id}/messages`, { id: randomUUID(), ...content });
+  }
+
+  async closeLatestScan(): Promise<void> {
+    const [scan] = await this.listScans();
+    await this.sendRequest('POST', `/scans/${scan!.id}/close`);
+  }
+
   /** What the server has pushed to `pushToken`, oldest first. */
   async listPushes() {
     return (await fetchSentPushes(apiUrl)).filter(({ token }) => token === this.pushToken);
