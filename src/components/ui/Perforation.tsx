@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
+import { createThemedStyles, spacing, useTheme } from '@/theme';
 
 const NOTCH_SIZE = 20;
 
@@ -17,7 +17,7 @@ export function Perforation() {
           <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.strongBorder} strokeDasharray="4 4" />
         </Svg>
       </View>
-      <View style={styles.notch} />
+      <View style={[styles.notch, styles.mirrored]} />
     </View>
   );
 }
@@ -27,15 +27,19 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.s,
-    marginHorizontal: -NOTCH_SIZE / 2,
+    // Covers the card's border, unless the card clips its content.
+    marginHorizontal: -1,
   },
   notch: {
-    width: NOTCH_SIZE,
+    width: NOTCH_SIZE / 2,
     height: NOTCH_SIZE,
-    borderRadius: radii.pill,
+    borderTopRightRadius: NOTCH_SIZE / 2,
+    borderBottomRightRadius: NOTCH_SIZE / 2,
     borderWidth: 1,
-    borderColor: colors.strongBorder,
+    borderLeftWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  mirrored: { transform: [{ scaleX: -1 }] },
   line: { flex: 1 },
 }));

@@ -62,7 +62,7 @@ export const flights = {
     arrDate: 'Arrival date',
     localTime: 'Local time',
     sameDay: 'Same day',
-    invalidAirport: 'Enter the airport’s 3 letters.',
+    invalidAirport: 'Enter its 3 letters.',
     missingTime: 'Choose a time.',
   },
 } as const;

@@ -70,7 +70,7 @@ export const flights: Translation<typeof english> = {
     arrDate: 'Date d’arrivée',
     localTime: 'Heure',
     sameDay: 'Le même jour',
-    invalidAirport: 'Saisissez les 3 lettres de l’aéroport.',
+    invalidAirport: 'Saisissez ses 3 lettres.',
     missingTime: 'Choisissez l’heure.',
   },
 };

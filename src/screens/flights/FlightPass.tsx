@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Gradient, Perforation, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-import { gradients, spacing } from '@/theme';
+import { gradients, radii, spacing } from '@/theme';
 import { formatFlightNumber } from '@/utils/flightNumber';
 
 import { FlightFacts } from './FlightFacts';
@@ -23,9 +23,10 @@ interface FlightPassProps {
 export function FlightPass({ flight, isCompact = false, children }: FlightPassProps) {
   const { formatDay, formatDate, formatWeekdayDate } = useDateFormatter();
   const [day, date] = [formatDay(flight.date), formatDate(flight.date)];
+  const hasFacts = !isCompact && !flight.isManual && flight.status !== 'cancelled';
 
   return (
-    <Card>
+    <Card style={styles.pass}>
       <View style={[styles.header, isCompact && styles.compactHeader]}>
         {!isCompact && <Gradient colors={gradients.pass} direction="horizontal" />}
         <View style={styles.title}>
@@ -40,7 +41,7 @@ export function FlightPass({ flight, isCompact = false, children }: FlightPassPr
       </View>
       <View style={[styles.body, isCompact && styles.compactBody, !children && styles.lastPart]}>
         <FlightRoute flight={flight} isCompact={isCompact} />
-        {!isCompact && !flight.isManual && <FlightFacts flight={flight} />}
+        {hasFacts && <FlightFacts flight={flight} />}
       </View>
       {children && (
         <>
@@ -53,7 +54,12 @@ export function FlightPass({ flight, isCompact = false, children }: FlightPassPr
 }
 
 const styles = StyleSheet.create({
+  // The notches cover the card's border, so the header clips itself.
+  pass: { overflow: 'visible' },
   header: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

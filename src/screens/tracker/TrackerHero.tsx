@@ -24,7 +24,7 @@ interface TrackerHeroProps {
 /** Where the tracker is, and the way to its live location. */
 export function TrackerHero({ item, assignment, findMy }: TrackerHeroProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useDateFormatter();
+  const { formatWeekdayDate, formatTime } = useDateFormatter();
   const styles = useStyles();
   const ringsSize = Math.min(MAX_RINGS_SIZE, useWindowDimensions().width * 0.29);
   const title = item?.name ?? t('tracker.unassigned');
@@ -50,7 +50,10 @@ export function TrackerHero({ item, assignment, findMy }: TrackerHeroProps) {
           </Text>
           <Text variant="small" color="secondaryText">
             {assignment
-              ? t('tracker.since', { dayAndTime: formatDayAndTime(assignment.from) })
+              ? t('tracker.since', {
+                  day: formatWeekdayDate(assignment.from),
+                  time: formatTime(assignment.from),
+                })
               : t('tracker.chooseItem')}
           </Text>
           <SyncBadge operationKey="tracker" />

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import type { ScanFilter } from '@/api/scans';
 
 import { createScanQuery, mergeScans } from '../scanQuery';
-import { useIsOffline } from './syncHooks';
 import { useItems, useUserSession, useUserState } from './userHooks';
 
 /**
@@ -31,8 +30,9 @@ export function useScanQuery(
     [items, cache, page, filter],
   );
 
-  const isOffline = useIsOffline();
-  const shouldLoad = hasMore && !isOffline && scans.length < minimumCount;
+  // Not `isOffline`: this query's own failure changes that, and would retry it without a delay.
+  const isConnected = useUserState((state) => state.isConnected);
+  const shouldLoad = hasMore && isConnected && scans.length < minimumCount;
   useEffect(() => {
     if (shouldLoad) void query.loadMore();
   }, [shouldLoad, query, page]);

@@ -66,9 +66,13 @@ export function createUserSession({
 
   function handleConnectivity(isConnected: boolean) {
     if (isConnected === store.getState().isConnected) return;
-    store.setState({ isConnected });
-    if (isConnected) void refresh();
-    else liveUpdates.disconnect();
+    if (isConnected) {
+      store.setState({ isConnected, syncErrors: {} });
+      void refresh();
+    } else {
+      store.setState({ isConnected });
+      liveUpdates.disconnect();
+    }
   }
 
   async function refresh() {

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Plane from 'lucide-react-native/icons/plane';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { NewFlight } from '@/api/types';
-import { DateField } from '@/components/shared/DateField';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { Button, FormTextField, Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useIsOffline, useServiceInfo } from '@/store';
@@ -18,6 +16,7 @@ import { toCalendarDate } from '@/utils/calendarDate';
 
 import { ItemChecklist } from '../ItemChecklist';
 import { buildManualLeg, createFlightSearchSchema, createManualLegSchema } from './flightForms';
+import { FlightSearchFields } from './FlightSearchFields';
 import { LookupFailure } from './LookupFailure';
 import { LookupResult } from './LookupResult';
 import { ManualLegFields } from './ManualLegFields';
@@ -48,8 +47,9 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
   );
 
   const isManual = hasChosenManualEntry || !hasFlightSource;
-  const failureCode =
-    lookup.status === 'failed' ? lookup.code : isOffline && lookup.status === 'idle' && 'network';
+  const hasDetails = isManual || lookup.status === 'found';
+  const idleFailureCode = isOffline && lookup.status === 'idle' ? 'network' : null;
+  const failureCode = lookup.status === 'failed' ? lookup.code : idleFailureCode;
 
   async function save(flight: Omit<NewFlight, 'id' | 'itemIds'>) {
     setIsSaving(true);
@@ -99,34 +99,12 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
 
   return (
     <Screen header={<StackHeader title={t('flights.add')} isModal />} footer={renderMainButton()}>
-      <FormTextField
+      <FlightSearchFields
         control={searchForm.control}
-        name="flightIata"
-        label={t('flights.form.number')}
-        hint={lookup.status === 'found' || isManual ? undefined : t('flights.form.numberHint')}
-        icon={Plane}
-        placeholder="AF1234"
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        showsGuidance={!hasDetails}
         returnKeyType={isManual ? 'next' : 'search'}
         onChange={clearLookup}
-        onSubmitEditing={() => (isManual ? manualForm.setFocus('depIata') : findFlight())}
-      />
-      <Controller
-        control={searchForm.control}
-        name="date"
-        render={({ field }) => (
-          <DateField
-            label={t('flights.form.date')}
-            value={field.value}
-            onChange={(date) => {
-              field.onChange(date);
-              clearLookup();
-            }}
-          />
-        )}
+        onSubmit={() => (isManual ? manualForm.setFocus('depIata') : findFlight())}
       />
       {isManual && (
         <>
@@ -152,7 +130,7 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
       {!isManual && lookup.status === 'found' && (
         <LookupResult result={lookup} onSelectLeg={selectLeg} />
       )}
-      {(isManual || lookup.status === 'found') && (
+      {hasDetails && (
         <ItemChecklist
           selectedIds={itemIds}
           onChange={(itemId, isSelected) =>
