@@ -11,6 +11,10 @@ import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { AddFlightScreen } from '@/screens/flights/add/AddFlightScreen';
 import { FlightScreen } from '@/screens/flights/FlightScreen';
 import { LinkFlightScreen } from '@/screens/flights/LinkFlightScreen';
+import { ClaimDescriptionScreen } from '@/screens/claim/ClaimDescriptionScreen';
+import { ClaimFormScreen } from '@/screens/claim/ClaimFormScreen';
+import { ClaimScreen } from '@/screens/claim/ClaimScreen';
+import { ClaimSummaryScreen } from '@/screens/claim/summary/ClaimSummaryScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { ItemDetailScreen } from '@/screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '@/screens/items/ItemFormScreen';
@@ -99,6 +103,14 @@ export function RootNavigator() {
               component={ConversationScreen}
               getId={({ params }) => params.scanId}
             />
+            <Stack.Screen name="Claim" component={ClaimScreen} />
+            <Stack.Screen name="ClaimForm" component={ClaimFormScreen} options={modalOptions} />
+            <Stack.Screen
+              name="ClaimDescription"
+              component={ClaimDescriptionScreen}
+              options={modalOptions}
+            />
+            <Stack.Screen name="ClaimSummary" component={ClaimSummaryScreen} />
 
             {/* Flights and tracker */}
             <Stack.Screen name="Flight" component={FlightScreen} />

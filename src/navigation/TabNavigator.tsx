@@ -6,6 +6,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { useClaimReminders } from '@/screens/claim/useClaimReminders';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 import { FlightsScreen } from '@/screens/flights/FlightsScreen';
 import { ScansScreen } from '@/screens/scans/ScansScreen';
@@ -25,6 +26,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
   useNotificationTaps();
+  useClaimReminders();
 
   return (
     <Tab.Navigator

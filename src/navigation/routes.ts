@@ -53,6 +53,9 @@ export type RootStackParamList = {
   // Scans and claims
   Conversation: { scanId: string };
   Claim: { itemId: string };
+  ClaimForm: { itemId: string };
+  ClaimDescription: { itemId: string };
+  ClaimSummary: { itemId: string };
 
   // Flights and tracker
   /** `itemId` preselects that item. */

@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { countCharacters } from '@/utils/countCharacters';
+import { MAX_FILE_REFERENCE_LENGTH, parseFileReference } from '@/utils/fileReference';
+
+const MAX_BRAND_LENGTH = 60;
+const MAX_CONTENTS_LENGTH = 500;
+
+/** `returnedOn` is the claim's recorded return date, which the arrival date must not follow. */
+export function createClaimSchema(t: TFunction, returnedOn: string | null) {
+  return z
+    .object({
+      flightId: z.string().nullable(),
+      arrivalDate: z
+        .string()
+        .refine((date) => !returnedOn || date <= returnedOn, t('claim.form.arrivalAfterReturn')),
+      fileReference: z
+        .string()
+        .trim()
+        .refine(
+          (text) => !text || parseFileReference(text),
+          t('claim.form.tooLong', { limit: MAX_FILE_REFERENCE_LENGTH }),
+        )
+        .transform(parseFileReference),
+      reportedOn: z.string().nullable(),
+    })
+    .refine(({ arrivalDate, reportedOn }) => !reportedOn || reportedOn >= arrivalDate, {
+      path: ['reportedOn'],
+      error: t('claim.form.reportBeforeArrival'),
+    });
+}
+
+export function createDescriptionSchema(t: TFunction) {
+  const createOptionalText = (limit: number) =>
+    z
+      .string()
+      .trim()
+      .refine((text) => countCharacters(text) <= limit, t('claim.form.tooLong', { limit }))
+      .transform((text) => text || null);
+  return z.object({
+    brand: createOptionalText(MAX_BRAND_LENGTH),
+    contents: createOptionalText(MAX_CONTENTS_LENGTH),
+  });
+}
