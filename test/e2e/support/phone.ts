@@ -30,7 +30,8 @@ export class Phone {
     }
     await this.page.addInitScript(
       ({ origin, markerKey, entries }) => {
-        if (location.origin !== origin || localStorage.getItem(markerKey)) return;
+        // The script also runs in a document's blob: frame, which has the same origin.
+        if (!location.href.startsWith(origin) || localStorage.getItem(markerKey)) return;
         for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
       },
       {
