@@ -58,6 +58,9 @@ body {
   font: 1rem/1.375 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
+body:lang(ja) {
+  word-break: auto-phrase;
+}
 body:lang(ko) {
   word-break: keep-all;
 }
@@ -68,8 +71,16 @@ form,
   gap: 12px;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 1rem + 2.5vw);
   line-height: 1.15;
+}
+h1:lang(de) {
+  hyphens: auto;
+}
+h1,
+.item p,
+.hint {
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.0625rem;
@@ -334,6 +345,7 @@ textarea,
   background: var(--card);
   color: inherit;
   font: inherit;
+  outline-offset: -1px;
   resize: none;
 }
 textarea {
@@ -361,6 +373,7 @@ textarea {
 textarea:invalid,
 #code[aria-invalid] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 .hint {
   margin-top: 6px;
@@ -368,6 +381,7 @@ textarea:invalid,
 }
 .hint a {
   display: block;
+  margin: -6px 0 -10px;
   padding: 14px;
 }
 .hint[data-state] {

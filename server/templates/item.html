@@ -28,11 +28,11 @@
   </p>
   {%- endif %}
 </section>
-{% if let Some(conversation) = conversation %}{{ conversation|safe }}{% endif %}
+{% if let Some(conversation) = conversation -%}
+{{ conversation|safe }}
+{% if conversation.is_confirmation %}{% include "conversation_link.html" %}{% endif %}
 {{ form|safe }}
-{% if let Some(conversation) = conversation && !conversation.is_closed -%}
-<p class="hint" id="conversation-link">
-  {{- locale.get_text("conversation-link-hint") }}
-  <a href="{{ conversation.url }}">{{ locale.get_text("conversation-link") }}</a>
-</p>
+{% if !conversation.is_confirmation %}{% include "conversation_link.html" %}{% endif %}
+{%- else -%}
+{{ form|safe }}
 {%- endif %}

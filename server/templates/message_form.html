@@ -24,7 +24,7 @@
   {% if !is_closed -%}
   <div id="location" hidden>
     <button class="button outlined" type="button">{% include "icons/pin.svg" %}{{ locale.get_text("location-share") }}</button>
-    <p class="hint" role="status" data-pending="{{ locale.get_text("location-pending") }}" data-shared="{{ locale.get_text("location-shared") }}" data-denied="{{ locale.get_text("location-denied") }}" data-unavailable="{{ locale.get_text("location-unavailable") }}" data-unsent="{{ locale.get_text("location-unsent") }}">{{ locale.get_text("location-hint") }}</p>
+    <p class="hint" role="status"{% if has_location %} data-state="shared"{% endif %} data-pending="{{ locale.get_text("location-pending") }}" data-shared="{{ locale.get_text("location-shared") }}" data-denied="{{ locale.get_text("location-denied") }}" data-unavailable="{{ locale.get_text("location-unavailable") }}" data-unsent="{{ locale.get_text("location-unsent") }}">{% if has_location %}{{ locale.get_text("location-shared") }}{% else %}{{ locale.get_text("location-hint") }}{% endif %}</p>
   </div>
   <button class="button" type="submit">{{ locale.get_text("send") }}</button>
   {%- endif %}

@@ -5,7 +5,7 @@ language-menu = 言語
 
 ## Item
 
-lost-banner = この持ち物は紛失として登録されています
+lost-banner = 持ち主が探しています（紛失登録済み）
 item-thanks = スキャンありがとうございます。持ち主への返却にご協力ください。
 contact-call = 電話
 contact-text = SMS
@@ -29,7 +29,7 @@ location-unsent = 現在地はまだ送信されていません。「送信」�
 ## Preset messages
 
 preset-at-baggage-office = 手荷物カウンター
-preset-with-finder = 私が預かっています
+preset-with-finder = 手元にあります
 preset-at-hotel-reception = ホテルのフロント
 preset-with-police = 警察に届けました
 preset-thank-you = ありがとうございます

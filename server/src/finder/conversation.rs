@@ -13,6 +13,7 @@ pub struct Conversation {
     pub token: ScanToken,
     pub owner_id: Uuid,
     pub item: PublicItem,
+    pub has_location: bool,
     pub is_closed: bool,
     pub messages: Vec<Message>,
 }
@@ -24,7 +25,7 @@ pub async fn find_conversation(
     token: ScanToken,
 ) -> sqlx::Result<Option<Conversation>> {
     let row = sqlx::query!(
-        r#"SELECT scans.owner_id, is_closed AS "is_closed!", last_message_at,
+        r#"SELECT scans.owner_id, is_closed AS "is_closed!", last_message_at, located_at,
                   item_type AS "item_type!: ItemType", colour AS "colour: ItemColour",
                   is_lost AS "is_lost!",
                   CASE WHEN code IS NOT NULL AND NOT is_closed THEN phone END AS phone,
@@ -50,6 +51,7 @@ pub async fn find_conversation(
             phone: row.phone,
             email: row.email,
         },
+        has_location: row.located_at.is_some(),
         is_closed: row.is_closed,
         messages: match row.last_message_at {
             Some(_) => list_messages(pool, token.scan_id).await?,

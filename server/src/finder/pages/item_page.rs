@@ -96,6 +96,7 @@ impl ItemPage<'_> {
                 fields,
                 error,
                 message_count: conversation.messages.len(),
+                has_location: conversation.has_location,
                 is_closed: conversation.is_closed,
             },
         };
@@ -108,6 +109,7 @@ impl ItemPage<'_> {
     /// The page for a request that recorded no scan. Its form posts to the tag.
     pub fn render_without_scan(visitor: &Visitor, code: &TagCode, item: &PublicItem) -> Response {
         let locale = visitor.locale;
+        let empty_fields = FormFields::default();
         let content = ItemTemplate {
             locale,
             title: &item.format_title(locale),
@@ -115,12 +117,8 @@ impl ItemPage<'_> {
             earlier_conversation_url: None,
             conversation: None,
             form: MessageForm {
-                locale,
                 action: Some(&visitor.build_url(&format!("/t/{code}"))),
-                fields: &FormFields::default(),
-                error: None,
-                message_count: 0,
-                is_closed: false,
+                ..MessageForm::new(locale, &empty_fields)
             },
         };
         content.render_page("?")

@@ -13,11 +13,25 @@ pub struct MessageForm<'a> {
     pub fields: &'a FormFields,
     pub error: Option<FormError>,
     pub message_count: usize,
+    pub has_location: bool,
     /// A closed conversation shows the form only to give back a refused message.
     pub is_closed: bool,
 }
 
-impl MessageForm<'_> {
+impl<'a> MessageForm<'a> {
+    /// A form that belongs to no conversation.
+    pub fn new(locale: Locale, fields: &'a FormFields) -> Self {
+        Self {
+            locale,
+            action: None,
+            fields,
+            error: None,
+            message_count: fields.message_count.parse().unwrap_or(0),
+            has_location: false,
+            is_closed: false,
+        }
+    }
+
     fn get_heading_id(&self) -> &'static str {
         if self.message_count == 0 {
             "form-heading"

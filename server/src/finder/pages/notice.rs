@@ -68,14 +68,9 @@ impl Notice {
         let fields = posted_fields.unwrap_or(&empty_fields);
         let offer_code = |input, is_invalid| NoticeAction::TypeCode { input, is_invalid };
         let offer_form = |error| {
-            let message_count = fields.message_count.parse().unwrap_or(0);
             NoticeAction::Write(MessageForm {
-                locale,
-                action: None,
-                fields,
                 error,
-                message_count,
-                is_closed: false,
+                ..MessageForm::new(locale, fields)
             })
         };
 

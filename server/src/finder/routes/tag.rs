@@ -116,6 +116,7 @@ async fn record_scan(
         token: scan.token,
         owner_id: scan.owner_id,
         item: scan.item,
+        has_location: false,
         is_closed: false,
         messages: Vec::new(),
     }))

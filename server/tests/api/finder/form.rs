@@ -78,6 +78,19 @@ async fn scan_keeps_the_latest_position() {
 }
 
 #[tokio::test]
+async fn conversation_page_says_that_the_location_is_shared() {
+    let (_server, item, finder) = start_with_tagged_item().await;
+    let path = finder.scan_tag(&item.code).await;
+
+    finder.post_form(&path, &[("lat", "1"), ("lng", "2")]).await;
+
+    finder
+        .get_page(&path)
+        .await
+        .assert_contains(">Location shared with the owner.<");
+}
+
+#[tokio::test]
 async fn double_submit_stores_one_message() {
     let (_server, item, finder) = start_with_tagged_item().await;
     let path = finder.scan_tag(&item.code).await;
