@@ -35,23 +35,25 @@
   display: grid;
   grid-template: var(--inset-top) / 1fr auto 1fr;
   place-items: center;
-  color: var(--system-text);
   pointer-events: none;
 }
-.system-clock::before {
-  content: '9:41';
-  font:
-    16px Inter_600SemiBold,
-    var(--preview-font);
+/* Black or white, whichever contrasts with the app underneath. */
+.system-clock,
+.system-indicators,
+.system-home-indicator {
+  backdrop-filter: grayscale(1) brightness(0.8) contrast(50) invert(1);
+}
+.system-clock,
+.system-indicators {
+  width: 74px;
+  height: 16px;
+  mask: center / contain no-repeat;
 }
 .system-island {
   width: 118px;
   height: 34px;
   border-radius: 17px;
   background: #000;
-}
-.system-indicators {
-  width: 74px;
 }
 .system-home-indicator {
   position: absolute;
@@ -60,7 +62,6 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
 }
 
 /* A small phone with a home button. */
@@ -73,9 +74,7 @@
   .system-home-indicator {
     height: 0;
   }
-  .system-clock::before {
-    font-size: 12px;
-  }
+  .system-clock,
   .system-indicators {
     width: 58px;
   }
