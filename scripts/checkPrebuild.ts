@@ -1,6 +1,6 @@
 /** Generates the iOS and Android projects in a temporary directory and checks their settings. */
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from './devServer';
@@ -66,8 +66,6 @@ for (const name of ['package.json', 'app.config.ts', 'assets']) {
   cpSync(path.join(PROJECT_DIRECTORY, name), resolveOutput(name), { recursive: true });
 }
 symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), resolveOutput('node_modules'));
-writeFileSync(resolveOutput(PLACEHOLDER_SETTINGS.GOOGLE_SERVICES_JSON), '{}');
-writeFileSync(resolveOutput(PLACEHOLDER_SETTINGS.GOOGLE_SERVICES_PLIST), '<plist><dict/></plist>');
 runExpoForRelease(['prebuild', '--no-install'], directory);
 
 for (const [filePath, texts] of Object.entries(REQUIRED_TEXTS)) {
