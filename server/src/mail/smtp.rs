@@ -63,6 +63,7 @@ impl Mailer for SmtpMailer {
         match error.status() {
             // The text of an SMTP reply can quote the recipient's address.
             Some(status) => bail!("SMTP server responded with status {status}"),
+            None if error.is_response() => bail!("SMTP server sent a malformed reply"),
             None => bail!("SMTP delivery failed: {error}"),
         }
     }

@@ -12,4 +12,5 @@ mod identifiers;
 mod notifications;
 mod openapi;
 mod owner;
+mod release_tag;
 mod requests;
