@@ -134,7 +134,7 @@ impl ApiError {
         Self::new(ErrorCode::InternalError, "internal server error")
     }
 
-    fn database_unavailable() -> Self {
+    pub fn database_unavailable() -> Self {
         Self::new(ErrorCode::ServiceUnavailable, "the database is unavailable")
     }
 }

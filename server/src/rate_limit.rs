@@ -15,6 +15,7 @@ const MAX_KEYS_PER_GENERATION: usize = 50_000;
 
 pub struct RateLimits {
     pub sign_ups: RateLimiter,
+    pub password_attempts: RateLimiter,
     pub failed_sign_ins: RateLimiter,
     pub codes_by_address: RateLimiter,
     pub codes_by_recipient: RateLimiter,
@@ -35,6 +36,7 @@ impl Default for RateLimits {
     fn default() -> Self {
         Self {
             sign_ups: RateLimiter::new("sign-ups per address", 30, HOUR),
+            password_attempts: RateLimiter::new("password attempts per address", 120, MINUTE),
             failed_sign_ins: RateLimiter::new("failed sign-ins", 10, 15 * MINUTE),
             codes_by_address: RateLimiter::new("mailed codes per address", 30, HOUR),
             codes_by_recipient: RateLimiter::new("mailed codes per recipient", 5, HOUR),

@@ -1,13 +1,17 @@
 //! Public routes that describe the server.
 
+use std::time::Duration;
+
 use axum::extract::State;
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::http::Json;
 use crate::state::AppState;
+
+const HEALTH_CHECK_TIMEOUT: Duration = Duration::from_secs(5);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -44,6 +48,9 @@ async fn get_service_info(State(state): State<AppState>) -> Json<ServiceInfo> {
 #[utoipa::path(get, path = "/health", tag = "service", security(()),
     responses((status = OK, description = "The database responds")))]
 pub async fn get_health(State(state): State<AppState>) -> ApiResult<()> {
-    sqlx::query("SELECT 1").execute(&state.pool).await?;
+    let query = sqlx::query("SELECT 1").execute(&state.pool);
+    tokio::time::timeout(HEALTH_CHECK_TIMEOUT, query)
+        .await
+        .map_err(|_| ApiError::database_unavailable())??;
     Ok(())
 }

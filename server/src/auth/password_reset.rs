@@ -63,8 +63,10 @@ pub async fn request_password_reset(
     ))]
 pub async fn confirm_password_reset(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(confirmation): Json<PasswordResetConfirmation>,
 ) -> ApiResult<Json<AuthSession>> {
+    state.rate_limits.password_attempts.acquire(address)?;
     let attempt = pad_response_time(reset_password(&state, &confirmation));
     state
         .rate_limits

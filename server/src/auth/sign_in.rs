@@ -29,6 +29,8 @@ pub async fn sign_in(
     address: ClientAddress,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<AuthSession>> {
+    // Keeps one address from filling the hashing queue with many different emails.
+    state.rate_limits.password_attempts.acquire(address)?;
     let attempt = verify_credentials(&state, &request);
     state
         .rate_limits

@@ -136,3 +136,24 @@ async fn successful_sign_ins_are_not_limited() {
             .expect_status(200);
     }
 }
+
+#[tokio::test]
+async fn address_is_limited_to_120_attempts_across_emails() {
+    let server = TestServer::start().await;
+    let emails: Vec<_> = (0..121)
+        .map(|index| format!("{index}@example.com"))
+        .collect();
+
+    let responses = join_all(
+        emails
+            .iter()
+            .map(|email| server.client.sign_in(email, PASSWORD)),
+    )
+    .await;
+
+    let limited_count = responses
+        .iter()
+        .filter(|response| response.status == 429)
+        .count();
+    assert_eq!(limited_count, 1);
+}

@@ -73,9 +73,12 @@ impl SeaweedFs {
             s3_client.create_bucket().bucket(BUCKET).send().await.ok()
         })
         .await;
-        // The first write blocks until a volume is ready, which can exceed the server's timeout.
-        let put_probe = s3_client.put_object().bucket(BUCKET).key("probe");
-        put_probe.body(vec![0; 4096].into()).send().await.unwrap();
+        // A new SeaweedFS accepts one write, then blocks the next until about 15 s after its
+        // start, which would exceed the server's timeout.
+        for _ in 0..2 {
+            let request = s3_client.put_object().bucket(BUCKET).key("probe");
+            request.body(vec![0; 4096].into()).send().await.unwrap();
+        }
         s3_client
             .delete_object()
             .bucket(BUCKET)
