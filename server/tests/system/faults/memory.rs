@@ -5,6 +5,7 @@ use futures_util::future::join_all;
 use crate::helpers::TestDatabase;
 use crate::support::*;
 
+/// The kernel's counter is approximate, so a later reading can be slightly lower.
 fn read_peak_memory_megabytes(server: &ServerProcess) -> usize {
     let status =
         std::fs::read_to_string(format!("/proc/{}/status", server.process.get_id())).unwrap();
@@ -41,7 +42,7 @@ async fn decompression_bombs_are_refused_without_decoding() {
     for response in responses {
         response.assert_error(422, "image_too_large");
     }
-    let growth = read_peak_memory_megabytes(&server) - initial_peak;
+    let growth = read_peak_memory_megabytes(&server).saturating_sub(initial_peak);
     assert!(growth < 100, "peak memory grew by {growth} MB");
 }
 
@@ -63,7 +64,7 @@ async fn concurrent_sign_ins_do_not_all_hash_at_once() {
     .await;
 
     // One hash takes 19 MB, so 100 at once would take 1,900 MB.
-    let growth = read_peak_memory_megabytes(&server) - initial_peak;
+    let growth = read_peak_memory_megabytes(&server).saturating_sub(initial_peak);
     assert!(
         growth < 200 + 19 * core_count,
         "peak memory grew by {growth} MB"
