@@ -3,12 +3,7 @@ import path from 'node:path';
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './scripts/chromium';
-import {
-  databaseUrl,
-  devServerCommand,
-  PROJECT_DIRECTORY,
-  SERVER_DIRECTORY,
-} from './scripts/devServer';
+import { devServerCommand, PROJECT_DIRECTORY, SERVER_DIRECTORY } from './scripts/devServer';
 import {
   apiPort,
   apiUrl,
@@ -16,13 +11,11 @@ import {
   appUrl,
   PHONE_VIEWPORT,
   reusesServers,
+  testDatabaseUrl,
 } from './test/e2e/support/environment';
 import type { TestOptions } from './test/e2e/support/fixtures';
 
 const BUILD_TIMEOUT_MS = 20 * 60_000;
-
-const testDatabaseUrl = new URL(databaseUrl);
-testDatabaseUrl.pathname = process.env.E2E_DATABASE_NAME ?? 'revoir_e2e';
 
 const webServer: PlaywrightTestConfig['webServer'] = [
   {
@@ -31,7 +24,7 @@ const webServer: PlaywrightTestConfig['webServer'] = [
     url: `${apiUrl}/health`,
     timeout: BUILD_TIMEOUT_MS,
     env: {
-      DATABASE_URL: testDatabaseUrl.href,
+      DATABASE_URL: testDatabaseUrl,
       RESET_DATABASE: '1',
       LISTEN_ADDRESS: `127.0.0.1:${apiPort}`,
       PUBLIC_URL: apiUrl,

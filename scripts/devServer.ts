@@ -9,5 +9,5 @@ export const databaseUrl =
 /** Runs in SERVER_DIRECTORY. The variable can name a binary that is already built. */
 export const devServerCommand = process.env.DEV_SERVER_COMMAND ?? 'cargo run --example dev';
 
-/** Expo's CLI needs no account, and sends nothing to Expo's services. */
+/** Expo's CLI runs without an account or telemetry. */
 export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
