@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
   /** The current value of a setting, shown before the chevron. */
@@ -24,6 +25,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 export function Row({
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   value,
@@ -37,7 +39,12 @@ export function Row({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="body" weight={subtitle ? 'semibold' : 'medium'} color={titleColor}>
+        <Text
+          variant="body"
+          weight={subtitle ? 'semibold' : 'medium'}
+          color={titleColor}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle && (
