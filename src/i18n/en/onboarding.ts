@@ -1,6 +1,6 @@
 export const onboarding = {
   title: 'Stay reachable',
-  subtitle: 'Choose how someone who finds your things can reach you.',
+  subtitle: 'Choose how a finder can get in touch with you.',
   alertsPrompt: 'Your phone will ask for permission.',
   alertsGranted: 'Know the moment a tag is scanned.',
   continue: 'Continue',

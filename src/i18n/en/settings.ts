@@ -107,6 +107,7 @@ export const settings = {
       title: 'Your tags',
       message: 'They stop leading to you, and anyone can claim them',
     },
+    keepCopy: 'Keep a copy first',
     instruction: 'Type {{word}} to confirm',
     submit: 'Delete everything',
   },

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const onboarding: Translation<typeof english> = {
   title: 'Restez joignable',
-  subtitle: 'Choisissez comment vous joindre si l’on trouve vos affaires.',
+  subtitle: 'Choisissez comment vous joindre après un scan.',
   alertsPrompt: 'Votre téléphone demandera l’autorisation.',
   alertsGranted: 'Sachez aussitôt qu’une étiquette est scannée.',
   continue: 'Continuer',

@@ -111,6 +111,7 @@ export const settings: Translation<typeof english> = {
       title: 'Vos étiquettes',
       message: 'Elles ne mènent plus à vous, et chacun peut les associer',
     },
+    keepCopy: 'Gardez d’abord une copie',
     instruction: 'Saisissez {{word}} pour confirmer',
     submit: 'Tout supprimer',
   },

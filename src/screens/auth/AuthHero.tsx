@@ -1,15 +1,17 @@
 import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LuggageScene } from '@/components/shared/LuggageScene';
 import { Gradient, Icon, Illustration, Rings, Text, Touchable } from '@/components/ui';
 import { LANGUAGE_NAMES, useLanguageChoice } from '@/hooks/useLanguageChoice';
-import { gradients, radii, spacing } from '@/theme';
+import { gradients, radii, sizes, spacing } from '@/theme';
 
-/** Below this window height the form needs the space of the luggage scene. */
-const MIN_HEIGHT_FOR_SCENE = 720;
-const SCENE_WIDTH = 290;
+/** Below this window height the hero is a bar, so that the form needs no scrolling. */
+const MIN_HEIGHT_FOR_SCENE = 700;
+const SCENE_WIDTH = { min: 140, max: 320 };
+const SCENE_ASPECT_RATIO = 1.8;
 const RINGS_SIZE = 560;
 
 /** The brand on its gradient. It takes the height that the form leaves. */
@@ -19,12 +21,14 @@ export function AuthHero() {
   const hasScene = height >= MIN_HEIGHT_FOR_SCENE;
 
   return (
-    <View style={[styles.hero, !hasScene && styles.compactHero]}>
+    <View style={styles.hero}>
       <Gradient colors={gradients.brand} />
-      <View style={styles.rings}>
-        <Rings size={RINGS_SIZE} color="onPrimary" />
-      </View>
-      <View style={hasScene ? styles.centeredBrand : styles.compactBrand}>
+      {hasScene && (
+        <View style={styles.rings}>
+          <Rings size={RINGS_SIZE} color="onPrimary" />
+        </View>
+      )}
+      <View style={[styles.brand, hasScene && styles.centeredBrand]}>
         <View style={styles.wordmark}>
           <Illustration name="logo-inverse" size={hasScene ? 48 : 36} />
           <Text variant={hasScene ? 'display' : 'pageTitle'} color="onPrimary">
@@ -35,12 +39,27 @@ export function AuthHero() {
           {t('common.tagline')}
         </Text>
       </View>
-      {hasScene && (
-        <View style={styles.scene}>
-          <LuggageScene width={SCENE_WIDTH} isOnBrandColor />
+      {hasScene && <FittedScene />}
+      <LanguageSwitch />
+    </View>
+  );
+}
+
+/** Shrinks when a notice or large text makes the form taller, and disappears when too small. */
+function FittedScene() {
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const width = Math.min(availableHeight * SCENE_ASPECT_RATIO, SCENE_WIDTH.max);
+  return (
+    <View
+      style={styles.sceneArea}
+      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+    >
+      {width >= SCENE_WIDTH.min && (
+        // The illustrations have a transparent margin below their wheels.
+        <View style={[styles.scene, { bottom: -width * 0.03 }]}>
+          <LuggageScene width={width} isOnBrandColor />
         </View>
       )}
-      <LanguageSwitch />
     </View>
   );
 }
@@ -65,21 +84,17 @@ function LanguageSwitch() {
 const styles = StyleSheet.create({
   // The form's rounded corners overlap the bottom padding.
   hero: { flexGrow: 1, paddingBottom: radii.sheet, overflow: 'hidden' },
-  compactHero: { paddingBottom: radii.sheet + spacing.xl },
   rings: { position: 'absolute', alignSelf: 'center', bottom: radii.sheet - RINGS_SIZE / 2 },
-  centeredBrand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingTop: spacing.xxxl + spacing.m,
+  brand: {
+    gap: spacing.xxs,
+    paddingTop: spacing.m,
     paddingBottom: spacing.l,
     paddingHorizontal: spacing.xxxl,
   },
-  compactBrand: { gap: spacing.xxs, paddingTop: spacing.m, paddingHorizontal: spacing.xxxl },
+  centeredBrand: { alignItems: 'center', paddingTop: sizes.touchTarget },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
-  // The illustrations have a transparent margin below their wheels.
-  scene: { alignItems: 'center', marginBottom: -spacing.m },
+  sceneArea: { flexGrow: 1 },
+  scene: { position: 'absolute', alignSelf: 'center' },
   languageSwitch: {
     position: 'absolute',
     top: 0,

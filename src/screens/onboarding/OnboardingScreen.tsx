@@ -10,24 +10,16 @@ import { useLanguageChoice } from '@/hooks/useLanguageChoice';
 import { useSignOutPrompt } from '@/hooks/useSignOutPrompt';
 import { spacing } from '@/theme';
 
-import { UnreachableWarning } from './UnreachableWarning';
 import { useOnboardingForm } from './useOnboardingForm';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
-  const { form, permission, isReachable } = useOnboardingForm();
+  const { form, permission } = useOnboardingForm();
   const languageChoice = useLanguageChoice();
   const confirmSignOut = useSignOutPrompt();
 
   return (
-    <Screen
-      footer={
-        <SubmitFooter
-          form={form}
-          label={t(isReachable ? 'onboarding.continue' : 'onboarding.continueAnyway')}
-        />
-      }
-    >
+    <Screen footer={<SubmitFooter form={form} label={t('onboarding.continue')} />}>
       <View style={styles.topBar}>
         <Illustration name="logo" size={40} />
         <SegmentedControl {...languageChoice} />
@@ -47,7 +39,6 @@ export function OnboardingScreen() {
           )}
         />
       </Card>
-      {!isReachable && <UnreachableWarning form={form} permission={permission} />}
       <Button
         label={t('onboarding.switchAccount')}
         variant="ghost"

@@ -1,45 +1,69 @@
-import { useWatch } from 'react-hook-form';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Bell from 'lucide-react-native/icons/bell';
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
 
+import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useProfileForm } from '@/hooks/useProfileForm';
-import type { NotificationPermission } from '@/services/push/pushDevice';
+import { useAdapters } from '@/services/AdaptersContext';
 import { useAccount, useActions, useServiceInfo } from '@/store';
 import type { Profile } from '@/utils/accountSchemas';
 import { playOutcomeHaptic } from '@/utils/haptics';
 import { isOwnerReachable } from '@/utils/reachability';
 
-/** Submitting asks for the notification permission, so that the prompt costs no extra step. */
+const UNREACHABLE_OPTIONS = [
+  { value: 'shareContact', labelKey: 'dashboard.unreachable.shareContact', icon: Eye },
+  { value: 'turnOnAlerts', labelKey: 'dashboard.unreachable.turnOnAlerts', icon: Bell },
+  { value: 'continue', labelKey: 'onboarding.continueAnyway', icon: ArrowRight },
+] as const;
+
+/** Submitting asks for the notification permission, so that the prompt needs no step of its own. */
 export function useOnboardingForm() {
+  const { t } = useTranslation();
   const account = useAccount();
   const serviceInfo = useServiceInfo();
   const { updateAccount } = useActions();
+  const { systemLinks } = useAdapters();
+  const { requestChoice } = useDialogs();
   const { permission, requestPermission } = useNotificationPermission();
-  const form = useProfileForm(completeOnboarding);
-  const [phone, email, sharePhone, shareEmail] = useWatch({
-    control: form.control,
-    name: ['phone', 'email', 'sharePhone', 'shareEmail'],
-  });
+  const form = useProfileForm(submitProfile);
+  const hasPush = serviceInfo?.hasPush !== false;
 
-  function isReachableWith(assumedPermission: NotificationPermission) {
-    const contacts = { phone: phone || null, email: email || null, sharePhone, shareEmail };
-    return isOwnerReachable({ ...account, ...contacts }, assumedPermission, serviceInfo);
-  }
+  async function submitProfile(profile: Profile) {
+    const needsPermission = hasPush && account.notificationsEnabled && permission !== 'granted';
+    const answer = needsPermission ? await requestPermission() : (permission ?? 'undetermined');
+    const isReachable = isOwnerReachable({ ...account, ...profile }, answer, serviceInfo);
+    const choice = isReachable ? 'continue' : await showUnreachableWarning();
 
-  async function completeOnboarding(profile: Profile) {
-    const needsPermission = account.notificationsEnabled && serviceInfo?.hasPush !== false;
-    if (needsPermission && permission === 'undetermined') {
-      const answer = await requestPermission();
-      // The refusal has just made the warning appear; the user reads it before going on.
-      if (!isReachableWith(answer)) return playOutcomeHaptic('warning');
+    if (choice === 'shareContact') shareContact(profile);
+    if (choice === 'turnOnAlerts') {
+      await updateAccount({ notificationsEnabled: true });
+      if (answer === 'denied') await systemLinks.openAppSettings();
     }
-    await updateAccount({ ...profile, onboardingCompleted: true });
-    playOutcomeHaptic('success');
+    if (choice === 'continue') {
+      await updateAccount({ ...profile, onboardingCompleted: true });
+      playOutcomeHaptic('success');
+    }
   }
 
-  return {
-    form,
-    permission,
-    // Until the user has answered the prompt, notifications count as an alert channel.
-    isReachable: isReachableWith(permission === 'denied' ? 'denied' : 'granted'),
-  };
+  function showUnreachableWarning() {
+    playOutcomeHaptic('warning');
+    return requestChoice({
+      title: t('dashboard.unreachable.title'),
+      message: t('dashboard.unreachable.message'),
+      options: UNREACHABLE_OPTIONS.filter(({ value }) => hasPush || value !== 'turnOnAlerts').map(
+        ({ labelKey, ...option }) => ({ ...option, label: t(labelKey) }),
+      ),
+    });
+  }
+
+  /** Turns on one share toggle in the form; the user reviews it and submits again. */
+  function shareContact({ phone, email }: Profile) {
+    const contact = email && !phone ? 'email' : 'phone';
+    form.setValue(contact === 'phone' ? 'sharePhone' : 'shareEmail', true, { shouldDirty: true });
+    form.setFocus(contact);
+  }
+
+  return { form, permission };
 }

@@ -39,6 +39,7 @@ export function ContactShareRow({ contact }: { contact: keyof typeof CONTACTS })
   return (
     <SwitchRow
       title={title}
+      titleLineCount={1}
       aria-label={`${t(`auth.fields.${shareField}`)}, ${title}`}
       leading={leading}
       isOn={account[shareField]}

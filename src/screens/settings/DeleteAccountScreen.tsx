@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { Card, FormTextField, IconTile, Row, RowGroup, Text } from '@/components/ui';
+import { Card, FormTextField, IconTile, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useAccount, useAppActions } from '@/store';
 import { spacing } from '@/theme';
@@ -70,9 +70,6 @@ export function DeleteAccountScreen() {
           />
         ))}
       </RowGroup>
-      <Card>
-        <ExportRow />
-      </Card>
       <FormTextField
         control={form.control}
         name="confirmation"
@@ -82,6 +79,11 @@ export function DeleteAccountScreen() {
         autoCorrect={false}
         returnKeyType="done"
       />
+      <Section title={t('settings.deletion.keepCopy')}>
+        <Card>
+          <ExportRow />
+        </Card>
+      </Section>
     </Screen>
   );
 }
