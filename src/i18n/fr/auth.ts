@@ -13,8 +13,8 @@ export const auth: Translation<typeof english> = {
     nameHint: 'Il n’apparaît jamais lors d’un scan.',
     phone: 'Numéro de téléphone',
     contactEmail: 'E-mail de contact',
-    sharePhone: 'Afficher mon numéro lors d’un scan',
-    shareEmail: 'Afficher mon e-mail lors d’un scan',
+    sharePhone: 'Afficher mon numéro',
+    shareEmail: 'Afficher mon e-mail',
   },
   validation: {
     emailRequired: 'Saisissez votre e-mail.',

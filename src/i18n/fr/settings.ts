@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
   details: { title: 'Vos informations', hint: 'Modifie votre nom et vos coordonnées' },
   contacts: {
     title: 'Coordonnées',
-    footnote: 'On peut toujours vous écrire par Revoir, même si vous n’affichez rien.',
+    footnote: 'Un scan n’affiche que ce que vous activez. On peut toujours vous écrire par Revoir.',
   },
   sharing: {
     title: 'Affiché lors d’un scan',
@@ -105,7 +105,7 @@ export const settings: Translation<typeof english> = {
     account: { title: 'Votre compte', message: 'Identifiants, nom et coordonnées' },
     items: {
       title: 'Vos objets',
-      message: 'Photos, scans, conversations, réclamations, vols et journal du traceur',
+      message: 'Photos, scans, conversations, réclamations, vols et historique du traceur',
     },
     tags: {
       title: 'Vos étiquettes',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FailureNotice } from '@/components/shared/account/FailureNotice';
 import { ProfileFields } from '@/components/shared/account/ProfileFields';
 import { ScanNotificationsRow } from '@/components/shared/account/ScanNotificationsRow';
 import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/shared/Screen';
 import { Button, Card, Illustration, SegmentedControl, Text } from '@/components/ui';
 import { useLanguageChoice } from '@/hooks/useLanguageChoice';
 import { useSignOutPrompt } from '@/hooks/useSignOutPrompt';
+import { useRejectedOperations } from '@/store';
 import { spacing } from '@/theme';
 
 import { useOnboardingForm } from './useOnboardingForm';
@@ -17,6 +19,8 @@ export function OnboardingScreen() {
   const { form, permission } = useOnboardingForm();
   const languageChoice = useLanguageChoice();
   const confirmSignOut = useSignOutPrompt();
+  // The profile is a queued write, and its rejection brings the user back to this screen.
+  const [rejectedEntry] = useRejectedOperations('account');
 
   return (
     <Screen footer={<SubmitFooter form={form} label={t('onboarding.continue')} />}>
@@ -30,6 +34,7 @@ export function OnboardingScreen() {
         </Text>
         <Text color="secondaryText">{t('onboarding.subtitle')}</Text>
       </View>
+      <FailureNotice code={rejectedEntry?.rejection.code ?? null} />
       <ProfileFields form={form} />
       <Card>
         <ScanNotificationsRow
