@@ -27,6 +27,7 @@ import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { EmailAlertsScreen } from '@/screens/settings/EmailAlertsScreen';
 import { FinderPreviewScreen } from '@/screens/settings/finderPreview/FinderPreviewScreen';
+import { UserGuideScreen } from '@/screens/settings/UserGuideScreen';
 import { RejectedChangesScreen } from '@/screens/sync/RejectedChangesScreen';
 import { ChooseTagScreen } from '@/screens/tags/ChooseTagScreen';
 import { LinkTagScreen } from '@/screens/tags/LinkTagScreen';
@@ -128,6 +129,7 @@ export function RootNavigator() {
             <Stack.Screen name="EmailAlerts" component={EmailAlertsScreen} />
             <Stack.Screen name="AlertEmailForm" component={AlertEmailFormScreen} />
             <Stack.Screen name="AlertEmailCode" component={AlertEmailCodeScreen} />
+            <Stack.Screen name="UserGuide" component={UserGuideScreen} />
             <Stack.Screen
               name="ChangePassword"
               component={ChangePasswordScreen}

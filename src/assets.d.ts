@@ -1,0 +1,5 @@
+declare module '*.pdf' {
+  /** Metro's identifier of the bundled asset. */
+  const assetModule: number;
+  export default assetModule;
+}

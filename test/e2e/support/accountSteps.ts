@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { Credentials } from '@/api/auth';
+import type { ServiceInfo } from '@/api/types';
+
+export function getField(page: Page, label: string) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export function getExactButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function fillCredentials(page: Page, t: TFunction, { email, password }: Credentials) {
+  await getField(page, t('auth.fields.email')).fill(email);
+  await getField(page, t('auth.fields.password')).fill(password);
+}
+
+export async function submitSignIn(page: Page, t: TFunction, credentials: Credentials) {
+  await fillCredentials(page, t, credentials);
+  await getExactButton(page, t('auth.signIn.submit')).click();
+}
+
+export async function submitSignUp(page: Page, t: TFunction, credentials: Credentials) {
+  await page.getByRole('button', { name: t('auth.signIn.createAccount') }).click();
+  await getExactButton(page, t('auth.signUp.submit')).waitFor();
+  await fillCredentials(page, t, credentials);
+  await getExactButton(page, t('auth.signUp.submit')).click();
+}
+
+/** Opens the Settings tab and, when `rowTitle` is given, taps that row. */
+export async function openSettings(page: Page, t: TFunction, rowTitle?: string) {
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  if (rowTitle) await page.getByRole('button', { name: rowTitle }).click();
+}
+
+/** Changes what the app reads from GET /service; the server itself keeps its configuration. */
+export async function overrideServiceInfo(page: Page, overrides: Partial<ServiceInfo>) {
+  await page.route('**/api/v1/service', async (route) => {
+    const serviceInfo = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...serviceInfo, ...overrides } });
+  });
+}
