@@ -33,6 +33,18 @@ test('a serial number over 40 characters is refused with the limit', async ({
   await expect(page.getByRole('alert')).toContainText('at most 40 characters');
 });
 
+test("registering from an item's screen also assigns the tracker to it", async ({ page, phone, owner }) => {
+  const item = await owner.createItem();
+  await phone.openApp(owner);
+  await pressButton(page, item.name);
+
+  await pressButton(page, 'Assign tracker here');
+  await page.getByRole('textbox', { name: 'Serial number' }).fill(SERIAL);
+  await pressButton(page, 'Save');
+
+  await expect.poll(() => getTrackerState(owner)).toMatchObject({ tracker: { serial: SERIAL, currentItemId: item.id } });
+});
+
 test.describe('with the tracker on Suitcase', () => {
   let bike;
 

@@ -49,7 +49,7 @@ defineScenario('unusual flights', async ({ page, phone, createOwner, t, capture 
 
   await page.getByRole('tab', { name: t('common.tabs.home') }).click();
   await pressButton(page, LONG_NAME);
-  await pressButton(page, t('flights.link.title'));
+  await pressButton(page, t('items.actions.linkFlight'));
   await expect(page.getByRole('checkbox', { name: 'KL 1405' })).toBeChecked();
   await capture('link');
 });
