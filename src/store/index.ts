@@ -1,11 +1,11 @@
-export type { Appearance, Preferences } from './appState';
-export { createAppStore, type AppStore } from './appStore';
+export type { Appearance } from './appState';
+export { createAppStore } from './appStore';
 export { createDeviceEnvironment } from './deviceEnvironment';
 export * from './hooks/appHooks';
 export * from './hooks/scanHooks';
 export * from './hooks/syncHooks';
 export * from './hooks/userHooks';
 export { useScanQuery } from './hooks/useScanQuery';
-export type { Operation, OperationType } from './operations';
+export type { Operation } from './operations';
 export type { RejectedEntry } from './queue/queueEntry';
 export { StoreProvider } from './StoreProvider';

@@ -1,17 +1,15 @@
-import { expect, test } from './support';
+import { expect, openTab, pressButton, test } from './support';
 
 // The fake flight source has AF1234 leave Paris at 15:50, 25 minutes late, on any date.
 const DATE = '2030-08-27';
 const MORNING = new Date(`${DATE}T09:00:00+02:00`);
 
-const openFlightsTab = (page) => page.getByRole('tab', { name: 'Flights' }).click();
 const getFlightCard = (page, flightNumber) =>
   page.getByRole('button', { name: new RegExp(`^${flightNumber}`) });
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const listFlights = async (owner) => (await owner.sendRequest('GET', '/flights')).flights;
 
 async function findFlight(page, flightNumber) {
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
   await pressButton(page, 'Add flight');
   await page.getByRole('textbox', { name: 'Flight number' }).fill(flightNumber);
   await pressButton(page, 'Find flight');
@@ -39,7 +37,7 @@ test('acceptance check 9: a flight added for today shows its airports and times,
 
   await phone.updateSettings({ network: 'offline' });
   await phone.restartApp();
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
 
   await expect(getFlightCard(page, 'AF 1234')).toContainText(schedule);
   await expect(getFlightCard(page, 'AF 1234')).toContainText(/as of \d\d:\d\d/);
@@ -87,7 +85,7 @@ test('times are local to each airport, so a flight can arrive before it departs'
   await owner.addFlight('UA130', [], '2024-11-09');
   await phone.openApp(owner);
 
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
 
   await expect(getFlightCard(page, 'UA 130')).toContainText(/13 h 06.*19:53.*18:59/);
 });
@@ -107,7 +105,7 @@ test('the stamp of data from another day includes the date', async ({ page, phon
   await page.clock.install({ time: MORNING });
   await phone.openApp(owner);
 
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
 
   await expect(getFlightCard(page, 'AF 1234')).toContainText(/as of \d+ \w+ \d{4}, \d\d:\d\d/);
 });
@@ -157,7 +155,7 @@ test("a linked flight's status appears on the item's Dashboard card", async ({
   const item = await owner.createItem();
   await owner.addFlight('AF1234', [], DATE);
   await phone.openApp(owner);
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
 
   await getFlightCard(page, 'AF 1234').click();
   await page.getByRole('checkbox', { name: item.name }).click();
@@ -184,7 +182,7 @@ test('a flight is linked from the item', async ({ page, phone, owner }) => {
 test('a flight is removed after a confirmation', async ({ page, phone, owner }) => {
   await owner.addFlight('AF1234');
   await phone.openApp(owner);
-  await openFlightsTab(page);
+  await openTab(page, 'Flights');
 
   await getFlightCard(page, 'AF 1234').click();
   await pressButton(page, 'Remove flight');
@@ -201,7 +199,7 @@ test('the last data stays on screen when a refresh fails', async ({ page, phone,
   );
   await phone.openApp(owner);
 
-  await Promise.all([page.waitForResponse('**/flights/refresh'), openFlightsTab(page)]);
+  await Promise.all([page.waitForResponse('**/flights/refresh'), openTab(page, 'Flights')]);
 
   await expect(getFlightCard(page, 'AF 1234')).toContainText(/CDG.*BER.*as of/);
 });

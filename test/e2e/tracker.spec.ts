@@ -1,14 +1,12 @@
-import { expect, test } from './support';
+import { expect, openTab, pressButton, test } from './support';
 
 const SERIAL = 'RV-4821-0937';
 
-const openTrackerTab = (page) => page.getByRole('tab', { name: 'Tracker' }).click();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const getTrackerState = (owner) => owner.sendRequest('GET', '/tracker');
 
 test('a tracker is registered by its serial number', async ({ page, phone, owner }) => {
   await phone.openApp(owner);
-  await openTrackerTab(page);
+  await openTab(page, 'Tracker');
 
   await pressButton(page, 'Register tracker');
   await page.getByRole('textbox', { name: 'Serial number' }).fill(` ${SERIAL} `);
@@ -24,7 +22,7 @@ test('a serial number over 40 characters is refused with the limit', async ({
   owner,
 }) => {
   await phone.openApp(owner);
-  await openTrackerTab(page);
+  await openTab(page, 'Tracker');
 
   await pressButton(page, 'Register tracker');
   await page.getByRole('textbox', { name: 'Serial number' }).fill('7'.repeat(41));
@@ -33,7 +31,11 @@ test('a serial number over 40 characters is refused with the limit', async ({
   await expect(page.getByRole('alert')).toContainText('at most 40 characters');
 });
 
-test("registering from an item's screen also assigns the tracker to it", async ({ page, phone, owner }) => {
+test("registering from an item's screen also assigns the tracker to it", async ({
+  page,
+  phone,
+  owner,
+}) => {
   const item = await owner.createItem();
   await phone.openApp(owner);
   await pressButton(page, item.name);
@@ -42,7 +44,9 @@ test("registering from an item's screen also assigns the tracker to it", async (
   await page.getByRole('textbox', { name: 'Serial number' }).fill(SERIAL);
   await pressButton(page, 'Save');
 
-  await expect.poll(() => getTrackerState(owner)).toMatchObject({ tracker: { serial: SERIAL, currentItemId: item.id } });
+  await expect
+    .poll(() => getTrackerState(owner))
+    .toMatchObject({ tracker: { serial: SERIAL, currentItemId: item.id } });
 });
 
 test.describe('with the tracker on Suitcase', () => {
@@ -53,7 +57,7 @@ test.describe('with the tracker on Suitcase', () => {
     bike = await owner.createItem({ name: 'Bike', type: 'bike' });
     await owner.registerTracker(SERIAL, suitcase.id);
     await phone.openApp(owner);
-    await openTrackerTab(page);
+    await openTab(page, 'Tracker');
     await expect(page.getByRole('heading', { name: 'Suitcase' })).toBeVisible();
   });
 
@@ -108,7 +112,7 @@ test.describe('with the tracker on Suitcase', () => {
 
     await pressButton(page, 'Dismiss');
     await phone.restartApp();
-    await openTrackerTab(page);
+    await openTab(page, 'Tracker');
 
     await expect(page.getByRole('heading', { name: 'Bike' })).toBeVisible();
     await expect(reminder).toBeHidden();
@@ -127,7 +131,7 @@ test.describe('with the tracker on Suitcase', () => {
   test('without Find My its buttons give way to an explanation', async ({ page, phone }) => {
     await phone.updateSettings({ hasFindMy: false });
     await phone.restartApp();
-    await openTrackerTab(page);
+    await openTab(page, 'Tracker');
 
     await expect(page.getByText('Find My isn’t on this phone')).toBeVisible();
     await expect(

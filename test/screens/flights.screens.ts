@@ -1,14 +1,10 @@
-import { expect } from '../e2e/support';
+import { expect, openTab, pressButton } from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 const getDateFromToday = (dayOffset) =>
   new Date(Date.now() + dayOffset * 86_400_000).toLocaleDateString('en-CA', {
     timeZone: 'Europe/Paris',
   });
-
-const openFlightsTab = (page, t) =>
-  page.getByRole('tab', { name: t('common.tabs.flights') }).click();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 defineScenario('flight list', async ({ page, phone, createOwner, t, capture }) => {
   const owner = await createOwner();
@@ -23,7 +19,7 @@ defineScenario('flight list', async ({ page, phone, createOwner, t, capture }) =
   await owner.addFlight('AF1025', [suitcase.id], getDateFromToday(-2));
   await phone.openApp(owner);
 
-  await openFlightsTab(page, t);
+  await openTab(page, t('common.tabs.flights'));
   await expect(page.getByRole('heading', { name: t('flights.earlier') })).toBeVisible();
   await capture('list');
 
@@ -43,7 +39,7 @@ defineScenario('unusual flights', async ({ page, phone, createOwner, t, capture 
   await owner.addFlight('UA130', [], getDateFromToday(9));
   await phone.openApp(owner);
 
-  await openFlightsTab(page, t);
+  await openTab(page, t('common.tabs.flights'));
   await expect(page.getByRole('button', { name: /^UA 130/ })).toBeVisible();
   await capture('list-cancelled-long-name');
 
@@ -57,13 +53,13 @@ defineScenario('unusual flights', async ({ page, phone, createOwner, t, capture 
 defineScenario('flights before the first one', async ({ page, phone, createOwner, t, capture }) => {
   await page.route('**/api/v1/flights', () => {});
   await phone.openApp(await createOwner());
-  await openFlightsTab(page, t);
+  await openTab(page, t('common.tabs.flights'));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('loading');
 
   await phone.updateSettings({ network: 'offline' });
   await phone.restartApp();
-  await openFlightsTab(page, t);
+  await openTab(page, t('common.tabs.flights'));
   await expect(page.getByRole('heading', { name: t('common.loadFailed') })).toBeVisible();
   await capture('error');
 
@@ -77,7 +73,7 @@ defineScenario('adding a flight', async ({ page, phone, createOwner, t, capture 
   const owner = await createOwner();
   await owner.createItem();
   await phone.openApp(owner);
-  await openFlightsTab(page, t);
+  await openTab(page, t('common.tabs.flights'));
   await pressButton(page, t('flights.add'));
   await capture('add');
 

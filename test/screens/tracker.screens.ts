@@ -1,9 +1,5 @@
-import { expect } from '../e2e/support';
+import { expect, openTab, pressButton } from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
-
-const openTrackerTab = (page, t) =>
-  page.getByRole('tab', { name: t('common.tabs.tracker') }).click();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 defineScenario('assigned tracker', async ({ page, phone, createOwner, t, capture }) => {
   const owner = await createOwner();
@@ -25,7 +21,7 @@ defineScenario('assigned tracker', async ({ page, phone, createOwner, t, capture
   }
   await phone.openApp(owner);
 
-  await openTrackerTab(page, t);
+  await openTab(page, t('common.tabs.tracker'));
   await expect(page.getByRole('heading', { name: suitcase.name })).toBeVisible();
   await capture('assigned');
 
@@ -42,7 +38,7 @@ defineScenario('tracker without Find My', async ({ page, phone, createOwner, t, 
   await owner.registerTracker('C7GH2K9LP0Q3R5S8T1U4V6W9X2Y5Z8A1B4D7E0F3');
   await phone.openApp(owner, { hasFindMy: false });
 
-  await openTrackerTab(page, t);
+  await openTab(page, t('common.tabs.tracker'));
   await expect(page.getByRole('heading', { name: t('tracker.unassigned') })).toBeVisible();
   await capture('unassigned-no-find-my');
 
@@ -56,7 +52,7 @@ defineScenario('tracker without Find My', async ({ page, phone, createOwner, t, 
 defineScenario('tracker before registration', async ({ page, phone, createOwner, t, capture }) => {
   await phone.openApp(await createOwner());
 
-  await openTrackerTab(page, t);
+  await openTab(page, t('common.tabs.tracker'));
   await expect(page.getByRole('heading', { name: t('tracker.empty.title') })).toBeVisible();
   await capture('empty');
 

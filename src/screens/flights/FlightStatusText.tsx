@@ -1,39 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Flight } from '@/api/types';
 import { Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { tones } from '@/theme';
+import { toCalendarDate } from '@/utils/calendarDate';
 import { formatFlightNumber } from '@/utils/flightNumber';
 
 import { describeFlightStatus } from './flightStatus';
 
-/** "AF 1234 · Delayed 25 min". A disruption is emphasised; any other status has the flight's day. */
+/** "AF 1234 · Delayed 25 min" with the disruption emphasised, or "AF 1025 · Landed · Yesterday". */
 export function FlightStatusText({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
   const { now, formatDay } = useDateFormatter();
   const { label, tone } = describeFlightStatus(flight, now, t);
-  const isDisrupted = tone === 'warning' || tone === 'danger';
-  const day = formatDay(flight.date);
-  const isToday = day === t('common.dates.today');
 
-  return (
-    <Text variant="small" color="secondaryText" style={styles.text}>
-      {formatFlightNumber(flight.flightIata)} ·{' '}
-      {isDisrupted && (
+  function renderStatus() {
+    if (tone === 'warning' || tone === 'danger') {
+      return (
         <Text variant="small" weight="semibold" color={tones[tone].foreground}>
           {label}
         </Text>
-      )}
-      {!isDisrupted &&
-        [tone !== 'neutral' && label, (tone === 'neutral' || !isToday) && day]
-          .filter(Boolean)
-          .join(' · ')}
+      );
+    }
+    if (tone === 'neutral') return formatDay(flight.date);
+    return flight.date === toCalendarDate(now) ? label : `${label} · ${formatDay(flight.date)}`;
+  }
+
+  return (
+    <Text variant="small" color="secondaryText">
+      {formatFlightNumber(flight.flightIata)} · {renderStatus()}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
-});

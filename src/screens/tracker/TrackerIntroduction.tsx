@@ -18,6 +18,11 @@ export function TrackerIntroduction({ findMy }: { findMy: FindMy }) {
   return (
     <EmptyState icon={Radar} title={t('tracker.empty.title')} message={t('tracker.empty.message')}>
       <View style={styles.content}>
+        <Button
+          icon={Plus}
+          label={t('tracker.register')}
+          onPress={() => navigation.navigate('TrackerForm')}
+        />
         <Card isPadded>
           <StepList
             steps={[
@@ -27,11 +32,6 @@ export function TrackerIntroduction({ findMy }: { findMy: FindMy }) {
             ]}
           />
         </Card>
-        <Button
-          icon={Plus}
-          label={t('tracker.register')}
-          onPress={() => navigation.navigate('TrackerForm')}
-        />
         {findMy.hasFindMy && (
           <Button
             variant="outline"

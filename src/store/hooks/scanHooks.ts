@@ -6,9 +6,6 @@ import type { Rejection } from '../queue/queueEntry';
 import { removeDuplicateIds } from '../userData';
 import { useUserSession, useUserState } from './userHooks';
 
-/** The cached scans, newest first. `useScanQuery` also reaches older ones. */
-export const useScans = () => useUserState(({ view }) => view.scans.scans);
-
 export function useUnreadCount(): number {
   return useUserState(({ view }) =>
     view.scans.scans.reduce((count, scan) => count + scan.unreadCount, 0),

@@ -33,8 +33,6 @@ export function useIsPending(key: string): boolean {
   );
 }
 
-export const useIsItemPending = (itemId: string) => useIsPending(`items/${itemId}`);
-
 /** The operations that the server refused, optionally only those that change `key`. */
 export function useRejectedOperations(key?: string) {
   return useUserState(({ queue }) =>

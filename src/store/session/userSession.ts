@@ -27,7 +27,6 @@ interface UserSessionOptions {
 }
 
 export type UserSession = ReturnType<typeof createUserSession>;
-export type UserActions = UserSession['actions'];
 
 /** Connects the parts that serve one signed-in user. It starts once and stops for good. */
 export function createUserSession({

@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export { openTab, pressButton } from './controls';
 export { apiUrl } from './environment';
 export { CDG_AIRPORT, CENTRAL_PARIS, getTagUrl, postFinderForm, recordScan } from './finder';
 export { test } from './fixtures';
