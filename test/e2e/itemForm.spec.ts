@@ -1,0 +1,183 @@
+import sampleAccount from '../../dev/sampleAccount.json';
+import { createEmailAddress, createTagCode, expect, getTagUrl, test } from './support';
+import {
+  expectItemDetail,
+  getButton,
+  getVisibleText,
+  openItem,
+  pressDialogButton,
+  startNewItem,
+  typeTagCode,
+} from './support/itemSteps';
+import { Owner } from './support/owner';
+
+test.describe('with the sample account’s tag released', () => {
+  const { email, password, tagCode } = sampleAccount;
+  const sampleOwner = new Owner();
+  let sampleTagPath;
+
+  test.beforeEach(async () => {
+    sampleOwner.session = await sampleOwner.sendRequest('POST', '/auth/sign-in', {
+      email,
+      password,
+    });
+    const item = (await sampleOwner.listItems()).find(({ idTagCode }) => idTagCode === tagCode);
+    sampleTagPath = `/items/${item!.id}/tag`;
+    await sampleOwner.sendRequest('DELETE', sampleTagPath);
+  });
+
+  test.afterEach(async ({ owner }) => {
+    for (const { id } of await owner.listItems()) await owner.sendRequest('DELETE', `/items/${id}`);
+    await sampleOwner.sendRequest('PUT', sampleTagPath, { tagCode });
+  });
+
+  test('acceptance check 2: a typed code is saved in its canonical form', async ({
+    page,
+    phone,
+    owner,
+    t,
+  }) => {
+    await phone.openApp(owner);
+    await startNewItem(page, t, 'Cabin bag');
+    await getButton(page, 'Link ID tag').click();
+    await typeTagCode(page, t, 'aaa-7k2q');
+    await getButton(page, 'Save item').click();
+
+    await expectItemDetail(page, 'Cabin bag');
+    await expect(getVisibleText(page, 'AAA-7K2Q')).toBeVisible();
+    expect(await owner.listItems()).toMatchObject([{ name: 'Cabin bag', idTagCode: 'AAA-7K2Q' }]);
+  });
+});
+
+test('acceptance check 10: a name edited offline is pending, then syncs', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  const item = await owner.createItem();
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await phone.updateSettings({ network: 'offline' });
+
+  await getButton(page, 'Edit').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Navy suitcase');
+  await getButton(page, 'Save item').click();
+
+  await expectItemDetail(page, 'Navy suitcase');
+  await expect(getVisibleText(page, /^Pending$/)).toBeVisible();
+  expect(await owner.listItems()).toMatchObject([{ name: 'Blue suitcase' }]);
+
+  await phone.updateSettings({ network: 'online' });
+
+  await expect(getVisibleText(page, /^Pending$/)).toBeHidden();
+  expect(await owner.listItems()).toMatchObject([{ name: 'Navy suitcase' }]);
+});
+
+test('a new item is stored with its type, colour and receipt number', async ({
+  page,
+  phone,
+  owner,
+  t,
+}) => {
+  await phone.openApp(owner);
+  await startNewItem(page, t, ' Gym bag ');
+  await page.getByRole('radio', { name: 'Backpack' }).click();
+  await page.getByRole('radio', { name: 'Orange' }).click();
+  await page.getByRole('textbox', { name: 'Receipt number' }).fill('0 057 123456');
+  await getButton(page, 'Save item').click();
+
+  await expect(getVisibleText(page, 'Backpack · Orange · Receipt 0057123456')).toBeVisible();
+  await expect
+    .poll(() => owner.listItems())
+    .toMatchObject([
+      { name: 'Gym bag', type: 'backpack', colour: 'orange', receiptNumber: '0057123456' },
+    ]);
+});
+
+test('saving again after a claimed tag keeps the form and makes one item', async ({
+  page,
+  phone,
+  owner,
+  createOwner,
+  t,
+}) => {
+  const claimedItem = await (await createOwner()).createTaggedItem();
+  const freeCode = createTagCode();
+  await phone.openApp(owner);
+  await startNewItem(page, t, 'Cabin bag');
+  await getButton(page, 'Link ID tag').click();
+  await phone.presentTag({ url: getTagUrl(claimedItem.tagCode) });
+  await getButton(page, 'Save item').click();
+
+  await expect(page.getByRole('alert')).toContainText('This tag belongs to another account.');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cabin bag');
+
+  await page.getByRole('alert').getByRole('button', { name: 'Try another tag' }).click();
+  await phone.presentTag({ url: getTagUrl(freeCode) });
+  await getButton(page, 'Save item').click();
+
+  await expectItemDetail(page, 'Cabin bag');
+  expect(await owner.listItems()).toMatchObject([{ name: 'Cabin bag', idTagCode: freeCode }]);
+});
+
+test('closing the form asks before it discards what was typed', async ({
+  page,
+  phone,
+  owner,
+  t,
+}) => {
+  await phone.openApp(owner);
+  await startNewItem(page, t, 'Cabin bag');
+
+  await getButton(page, 'Close').click();
+  await pressDialogButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cabin bag');
+
+  await getButton(page, 'Close').click();
+  await pressDialogButton(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Add your first item' })).toBeVisible();
+});
+
+test('saving keeps a field that another phone changed meanwhile', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  const item = await owner.createItem();
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await getButton(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'Green' }).click();
+
+  await owner.sendRequest('PATCH', `/items/${item.id}`, { name: 'Ski bag' });
+  await expect(page.getByText('Ski bag').first()).toBeAttached();
+  await getButton(page, 'Save item').click();
+
+  await expect.poll(() => owner.listItems()).toMatchObject([{ name: 'Ski bag', colour: 'green' }]);
+});
+
+test('a new account links its first tag in at most 10 taps, even without NFC', async ({
+  page,
+  phone,
+  t,
+}) => {
+  const tagCode = createTagCode();
+  await phone.openApp(undefined, { nfc: 'unsupported' });
+
+  const tapCount = await phone.countTaps(async () => {
+    await getButton(page, 'Create an account').click();
+    await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
+    await page.getByRole('textbox', { name: 'Password' }).fill('correct horse battery');
+    await getButton(page, 'Create account').click();
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Camille');
+    await getButton(page, 'Continue').click();
+    await startNewItem(page, t, 'Cabin bag');
+    await getButton(page, 'Link ID tag').click();
+    await typeTagCode(page, t, tagCode);
+    await getButton(page, 'Save item').click();
+    await expectItemDetail(page, 'Cabin bag');
+  });
+
+  expect((await fetch(getTagUrl(tagCode))).status).toBe(200);
+  expect(tapCount).toBeLessThanOrEqual(10);
+});

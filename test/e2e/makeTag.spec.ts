@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+
+import { createTagCode, expect, getTagUrl, test, type Owner, type Phone } from './support';
+import { getButton, openItem, pressDialogButton, startNewItem } from './support/itemSteps';
+import { decodePrintedLabel } from './support/printedLabel';
+
+async function openMakeTag(page: Page, phone: Phone, owner: Owner) {
+  const item = await owner.createItem();
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await getButton(page, 'Link ID tag').click();
+  await getButton(page, 'No tag? Make your own').click();
+}
+
+async function startWritingNewSticker(page: Page, phone: Phone, owner: Owner) {
+  await openMakeTag(page, phone, owner);
+  await getButton(page, 'Write an NFC sticker').click();
+  await getButton(page, 'Start writing').click();
+}
+
+const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
+
+test('the QR code on a printed label for a new item opens its finder page', async ({
+  page,
+  context,
+  phone,
+  owner,
+  t,
+  openFinderPage,
+}) => {
+  await phone.openApp(owner);
+  await startNewItem(page, t, 'Cabin bag');
+  await page.getByRole('radio', { name: 'Green' }).click();
+  await getButton(page, 'Link ID tag').click();
+  await getButton(page, 'No tag? Make your own').click();
+  await getButton(page, 'Save and make the tag').click();
+  await getButton(page, 'Print a QR label').click();
+  await page.getByRole('button', { name: 'Print', exact: true }).click();
+
+  const { content } = await phone.waitForDocument();
+  const decodedUrl = await decodePrintedLabel(context, content!);
+
+  const [{ idTagCode }] = await owner.listItems();
+  expect(idTagCode).toMatch(/^AAA-[A-Z0-9]{8}$/);
+  expect(decodedUrl).toBe(getTagUrl(idTagCode!));
+  const finderPage = await openFinderPage(decodedUrl!);
+  await expect(getHeading(finderPage, 'Green suitcase')).toBeVisible();
+});
+
+test('a code is linked once it is written to a blank sticker', async ({ page, phone, owner }) => {
+  await startWritingNewSticker(page, phone, owner);
+  expect(await owner.listItems()).toMatchObject([{ idTagCode: null }]);
+
+  await phone.presentTag({ url: null });
+
+  await expect(getHeading(page, 'Your sticker is ready')).toBeVisible();
+  const [{ idTagCode }] = await owner.listItems();
+  expect((await phone.getState()).lastTag).toEqual({ url: getTagUrl(idTagCode!) });
+});
+
+test('a failed write names its cause and links nothing', async ({ page, phone, owner }) => {
+  await startWritingNewSticker(page, phone, owner);
+
+  for (const [sticker, expectedTitle] of [
+    [{ url: null, isReadOnly: true }, 'This sticker is locked'],
+    [{ url: null, defect: 'tooSmall' }, 'This sticker is too small'],
+    [{ url: null, defect: 'notFormattable' }, 'This sticker can’t be formatted'],
+    [{ url: null, defect: 'readBackMismatch' }, 'The sticker didn’t pass the check'],
+  ] as const) {
+    await phone.presentTag(sticker);
+    await expect(getHeading(page, expectedTitle)).toBeVisible();
+    await getButton(page, 'Try again').click();
+  }
+
+  expect(await owner.listItems()).toMatchObject([{ idTagCode: null }]);
+});
+
+test('a sticker that holds another URL is overwritten only after a confirmation', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  const usedSticker = { url: 'https://example.com/menu' };
+  await startWritingNewSticker(page, phone, owner);
+
+  await phone.presentTag(usedSticker);
+  await expect(page.getByRole('dialog')).toContainText('It opens example.com/menu');
+  expect((await phone.getState()).lastTag).toEqual(usedSticker);
+
+  await pressDialogButton(page, 'Overwrite');
+  await phone.presentTag(usedSticker);
+  await expect(getHeading(page, 'Your sticker is ready')).toBeVisible();
+});
+
+test('a second sticker for a linked code is locked after a warning', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  const item = await owner.createTaggedItem();
+  const url = getTagUrl(item.tagCode);
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await getButton(page, 'Write another sticker').click();
+  await getButton(page, 'Start writing').click();
+  await phone.presentTag({ url: null });
+
+  await getButton(page, 'Lock the sticker').click();
+  await expect(page.getByRole('dialog')).toContainText('This can’t be undone');
+  await pressDialogButton(page, 'Lock permanently');
+  await phone.presentTag({ url });
+
+  await expect(page.getByText('Sticker locked')).toBeVisible();
+  expect((await phone.getState()).lastTag).toEqual({ url, isReadOnly: true });
+});
+
+test('a new code needs a connection, and the screen says so', async ({ page, phone, owner }) => {
+  await openMakeTag(page, phone, owner);
+
+  await phone.updateSettings({ network: 'offline' });
+
+  await expect(page.getByText('You need a connection to get a new code.')).toBeVisible();
+  await expect(getButton(page, 'Print a QR label')).toBeDisabled();
+});
+
+test('a label is withheld until the server confirms the link', async ({ page, phone, owner }) => {
+  const item = await owner.createItem();
+  const tagCode = createTagCode();
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await phone.updateSettings({ network: 'offline' });
+  await getButton(page, 'Link ID tag').click();
+  await phone.presentTag({ url: getTagUrl(tagCode) });
+
+  await getButton(page, 'Print a QR label').click();
+  await expect(getHeading(page, 'Waiting for a connection')).toBeVisible();
+
+  await phone.updateSettings({ network: 'online' });
+  await expect(page.getByRole('img', { name: tagCode })).toBeVisible();
+});
