@@ -69,6 +69,7 @@ export const tones = {
   danger: { foreground: 'dangerText', background: 'dangerFill' },
   purple: { foreground: 'purpleText', background: 'purpleFill' },
   lost: { foreground: 'onPrimary', background: 'lost' },
+  confirmed: { foreground: 'onPrimary', background: 'confirmed' },
   primary: { foreground: 'onPrimary', background: 'primary' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

@@ -5,12 +5,15 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 interface GradientProps {
   colors: readonly [start: string, end: string];
   direction?: 'vertical' | 'horizontal';
+  /** Below 1, what lies behind the gradient shows through at its start. */
+  startOpacity?: number;
 }
 
 /** Fills its parent. Render it before the parent's other children. */
 export function Gradient({
   colors: [startColor, endColor],
   direction = 'vertical',
+  startOpacity = 1,
 }: GradientProps) {
   const gradientId = useId();
   const isVertical = direction === 'vertical';
@@ -25,7 +28,7 @@ export function Gradient({
             x2={isVertical ? 0 : 1}
             y2={isVertical ? 1 : 0}
           >
-            <Stop offset={0} stopColor={startColor} />
+            <Stop offset={0} stopColor={startColor} stopOpacity={startOpacity} />
             <Stop offset={1} stopColor={endColor} />
           </LinearGradient>
         </Defs>

@@ -140,7 +140,8 @@ export const tags = {
     overwriteMessage: 'It opens {{address}}. To erase that, hold it against your phone once more.',
     overwrite: 'Overwrite',
     writtenTitle: 'Your sticker is ready',
-    writtenMessage: 'Stick it where a finder will see it, away from metal.',
+    writtenMessage:
+      'Stick it on your item where a finder will see it, and keep it away from metal.',
     pendingLink: 'It will start working once this phone is online.',
     printLabel: 'Print a QR label too',
     printLabelHint: 'For finders without NFC',
@@ -164,7 +165,7 @@ export const tags = {
     steps: {
       print: 'Print the page at actual size.',
       cut: 'Cut out the size that fits your item.',
-      attach: 'Slip it into a tag holder or cover it with clear tape.',
+      attach: 'Put it in a tag holder or under clear tape.',
     },
     privacy: 'The label shows no name or contact details.',
     finderTitle: 'Found this?',

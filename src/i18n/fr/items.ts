@@ -33,8 +33,9 @@ export const items: Translation<typeof english> = {
     linked: 'Associée. Touchez pour la remplacer',
     linksOnSave: 'Sera associée à l’enregistrement',
     refused: 'Non associée. Touchez pour en changer',
-    savedWithoutTag:
-      'Votre objet est enregistré sans elle. Essayez une autre étiquette, ou retirez celle-ci.',
+    savedWithoutTag: 'Votre objet est enregistré sans elle.',
+    tryAnother: 'En changer',
+    skip: 'Continuer sans',
     ownTag: 'Votre propre étiquette',
     ownTagNext: 'À créer juste après l’enregistrement',
     remove: 'Retirer cette étiquette',
@@ -70,7 +71,7 @@ export const items: Translation<typeof english> = {
     privacy:
       'Ces informations sont facultatives et privées. La personne qui trouve l’objet ne les voit jamais.',
     airline: 'Perdu par une compagnie aérienne ?',
-    airlineHint: 'Cette déclaration ne prévient aucune compagnie. Voyez la marche à suivre',
+    airlineHint: 'Cette déclaration ne prévient aucune compagnie',
     openClaim: 'Réclamation en cours',
     openClaimHint: 'Votre fiche pour le comptoir et vos délais',
   },

@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Radar from 'lucide-react-native/icons/radar';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
@@ -14,6 +14,15 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useAssignTracker } from '@/screens/tracker/useAssignTracker';
 import { useActions, useTracker } from '@/store';
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+/** The share of the window's width that a tile needs at the default text size. */
+const MIN_WIDTH_PER_TILE = 93;
+
+/** One row where the labels fit, else two columns. Four labels fit only at their own widths. */
+function getTileBasis(tileCount: 3 | 4, scaledWidth: number): DimensionValue {
+  if (scaledWidth < tileCount * MIN_WIDTH_PER_TILE) return '45%';
+  return tileCount === 4 ? 'auto' : '30%';
+}
 
 export function ItemActions({ item }: { item: Item }) {
   const { t } = useTranslation();
@@ -25,6 +34,9 @@ export function ItemActions({ item }: { item: Item }) {
   const hasTracker = useTracker().tracker?.currentItemId === item.id;
   const runAction = useRunAction();
   const { id: itemId, name, idTagCode: tagCode } = item;
+  const { width, fontScale } = useWindowDimensions();
+  const hasClaimTile = item.status === 'lost' || item.claim !== null;
+  const tileStyle = { flexBasis: getTileBasis(hasClaimTile ? 4 : 3, width / fontScale) };
 
   async function confirmDeletion() {
     const sentences = [
@@ -44,19 +56,22 @@ export function ItemActions({ item }: { item: Item }) {
 
   return (
     <View style={styles.tiles}>
-      {(item.status === 'lost' || item.claim) && (
+      {hasClaimTile && (
         <ActionTile
+          style={tileStyle}
           icon={LifeBuoy}
           label={t('items.actions.claim')}
           onPress={() => navigation.navigate('Claim', { itemId })}
         />
       )}
       <ActionTile
+        style={tileStyle}
         icon={Plane}
         label={t('items.actions.linkFlight')}
         onPress={() => navigation.navigate('LinkFlight', { itemId })}
       />
       <ActionTile
+        style={tileStyle}
         icon={Radar}
         label={t(hasTracker ? 'items.actions.hasTracker' : 'items.actions.tracker')}
         aria-label={hasTracker ? undefined : t('items.actions.assignTracker')}
@@ -64,6 +79,7 @@ export function ItemActions({ item }: { item: Item }) {
         onPress={() => assignTracker(item)}
       />
       <ActionTile
+        style={tileStyle}
         icon={Trash2}
         label={t('common.delete')}
         isDestructive
@@ -73,17 +89,17 @@ export function ItemActions({ item }: { item: Item }) {
   );
 }
 
-interface ActionTileProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface ActionTileProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
   label: string;
   isActive?: boolean;
   isDestructive?: boolean;
 }
 
-function ActionTile({ icon, label, isActive, isDestructive, ...props }: ActionTileProps) {
+function ActionTile({ icon, label, isActive, isDestructive, style, ...props }: ActionTileProps) {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.tile, isActive && styles.activeTile]} {...props}>
+    <Touchable style={[styles.tile, isActive && styles.activeTile, style]} {...props}>
       <Icon icon={icon} color={isDestructive ? 'dangerText' : 'accent'} />
       <Text
         variant="caption"

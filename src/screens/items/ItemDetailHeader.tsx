@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Item } from '@/api/types';
-import { IconButton, Text } from '@/components/ui';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { Button, IconButton, Text } from '@/components/ui';
+import { createThemedStyles, shadows, sizes, spacing } from '@/theme';
+
+/** In a narrower window the labelled button would cover the item's picture. */
+const MIN_WIDTH_FOR_EDIT_LABEL = 375;
 
 /** Buttons that float over the hero, and become a titled bar once it has scrolled away. */
 export function ItemDetailHeader({ item, isCollapsed }: { item: Item; isCollapsed: boolean }) {
@@ -16,6 +19,13 @@ export function ItemDetailHeader({ item, isCollapsed }: { item: Item; isCollapse
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const variant = isCollapsed ? 'plain' : 'floating';
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabel = !isCollapsed && width / fontScale >= MIN_WIDTH_FOR_EDIT_LABEL;
+  const editAction = {
+    icon: Pencil,
+    label: t('common.edit'),
+    onPress: () => navigation.navigate('ItemForm', { itemId: item.id }),
+  };
 
   return (
     <View style={[styles.header, isCollapsed && styles.collapsed, { paddingTop: insets.top }]}>
@@ -31,12 +41,11 @@ export function ItemDetailHeader({ item, isCollapsed }: { item: Item; isCollapse
             {item.name}
           </Text>
         )}
-        <IconButton
-          icon={Pencil}
-          label={t('common.edit')}
-          variant={variant}
-          onPress={() => navigation.navigate('ItemForm', { itemId: item.id })}
-        />
+        {hasRoomForLabel ? (
+          <Button {...editAction} variant="neutral" shape="pill" style={styles.editButton} />
+        ) : (
+          <IconButton {...editAction} variant={variant} />
+        )}
       </View>
     </View>
   );
@@ -58,5 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xl,
     pointerEvents: 'box-none',
   },
+  editButton: { paddingHorizontal: spacing.l, borderWidth: 0, boxShadow: shadows.floating },
   title: { flex: 1 },
 }));

@@ -33,12 +33,20 @@ function ItemForm(props: RootScreenProps<'ItemForm'>) {
   return (
     <Screen
       header={<StackHeader title={title} isModal />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, form.isSubmitting && styles.lockedContent]}
       footer={
         <>
           {/* Beside the button, because the tag's row may be scrolled out of view. */}
           {tagError && (
-            <Notice tone="danger" title={tagError} message={t('items.tagField.savedWithoutTag')} />
+            <Notice
+              tone="danger"
+              title={tagError}
+              message={t('items.tagField.savedWithoutTag')}
+              actions={[
+                { label: t('items.tagField.tryAnother'), onPress: form.openTagScreen },
+                { label: t('items.tagField.skip'), onPress: form.clearTagChoice },
+              ]}
+            />
           )}
           <Button
             label={t(tagChoice === 'makeOwnTag' ? 'items.form.saveAndMakeTag' : 'items.form.save')}
@@ -48,7 +56,7 @@ function ItemForm(props: RootScreenProps<'ItemForm'>) {
         </>
       }
     >
-      <SyncNotices operationKey={`items/${item?.id ?? 'new'}`} />
+      <SyncNotices operationKey={item && `items/${item.id}`} />
       <Controller
         control={control}
         name="type"
@@ -103,4 +111,6 @@ function ItemForm(props: RootScreenProps<'ItemForm'>) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
+  // An edit made while the server checks the tag would miss the save.
+  lockedContent: { pointerEvents: 'none' },
 });

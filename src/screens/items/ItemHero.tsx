@@ -26,6 +26,7 @@ export function ItemHero({ item }: { item: Item }) {
   const { name, colour, receiptNumber, status, lostAt } = item;
 
   const pictureSize = Math.min(MAX_PICTURE_SIZE, Math.round(height * 0.2));
+  const pictureTop = insets.top + spacing.s;
   const ringsSize = pictureSize * RINGS_SCALE;
   // These two have a tile that contrasts with the page, which would hide the status bar's text.
   const backdropColour = colour === 'black' || colour === 'white' ? 'grey' : colour;
@@ -37,13 +38,17 @@ export function ItemHero({ item }: { item: Item }) {
   const lostSince = lostAt && t('items.lostSince', { date: formatDate(lostAt) });
 
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + spacing.s }]}>
-      <Gradient colors={[getItemTileColor(backdropColour, isDark), colors.page]} />
-      <View style={{ margin: (pictureSize - ringsSize) / 2 }}>
-        <Rings size={ringsSize} tintColor={getItemColor(backdropColour)}>
-          <ItemTile item={item} size={pictureSize} isRound />
-        </Rings>
+    <View
+      style={[
+        styles.hero,
+        { paddingTop: pictureTop, backgroundColor: getItemTileColor(backdropColour, isDark) },
+      ]}
+    >
+      <View style={[styles.rings, { top: pictureTop - (ringsSize - pictureSize) / 2 }]}>
+        <Rings size={ringsSize} tintColor={getItemColor(backdropColour)} />
       </View>
+      <Gradient colors={[colors.page, colors.page]} startOpacity={0} />
+      <ItemTile item={item} size={pictureSize} isRound />
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.l,
     overflow: 'hidden',
   },
+  rings: { position: 'absolute' },
   texts: { alignSelf: 'stretch' },
   badges: {
     flexDirection: 'row',

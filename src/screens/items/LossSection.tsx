@@ -18,18 +18,18 @@ export function LossSection({ item }: { item: Item }) {
   const openLossDetails = () => navigation.navigate('LossDetails', { itemId });
   return (
     <Section title={t('items.loss.title')}>
-      <RowGroup>
+      <RowGroup leadingSize={40}>
         <Row
           title={t(claim ? 'items.loss.openClaim' : 'items.loss.airline')}
           subtitle={t(claim ? 'items.loss.openClaimHint' : 'items.loss.airlineHint')}
-          leading={<IconTile icon={PlaneLanding} />}
+          leading={<IconTile icon={PlaneLanding} size={40} />}
           onPress={() => navigation.navigate('Claim', { itemId })}
         />
         {isLost && !lastKnownLocation && !lostNote && (
           <Row
             title={t('items.loss.addDetails')}
             subtitle={t('items.loss.addDetailsHint')}
-            leading={<IconTile icon={NotebookPen} tone="warning" />}
+            leading={<IconTile icon={NotebookPen} tone="warning" size={40} />}
             onPress={openLossDetails}
           />
         )}
@@ -37,7 +37,7 @@ export function LossSection({ item }: { item: Item }) {
           <Row
             title={t('items.loss.lastKnownLocation')}
             subtitle={lastKnownLocation}
-            leading={<IconTile icon={MapPin} tone="success" />}
+            leading={<IconTile icon={MapPin} tone="success" size={40} />}
             onPress={openLossDetails}
           />
         )}
@@ -45,7 +45,7 @@ export function LossSection({ item }: { item: Item }) {
           <Row
             title={t('items.loss.note')}
             subtitle={lostNote}
-            leading={<IconTile icon={NotebookPen} tone="warning" />}
+            leading={<IconTile icon={NotebookPen} tone="warning" size={40} />}
             onPress={openLossDetails}
           />
         )}

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item, ItemStatus } from '@/api/types';
 import { Button, Notice } from '@/components/ui';
+import { useIsNoticeablyPending } from '@/hooks/useIsNoticeablyPending';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useActions, useIsPending } from '@/store';
+import { useActions } from '@/store';
 import { playOutcomeHaptic } from '@/utils/haptics';
 
 const BUTTONS = {
@@ -27,7 +28,7 @@ export function StatusControls({ item }: { item: Item }) {
   const { t } = useTranslation();
   const { setItemStatus } = useActions();
   const runAction = useRunAction();
-  const isPending = useIsPending(`items/${item.id}/status`);
+  const isPending = useIsNoticeablyPending(`items/${item.id}/status`);
   const pendingChange = item.status === 'lost' ? 'lost' : 'cleared';
 
   async function changeStatus(status: ItemStatus) {

@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { Card, IconTile, Row, RowGroup, Section } from '@/components/ui';
+import { useIsNoticeablyPending } from '@/hooks/useIsNoticeablyPending';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useActions, useIsPending } from '@/store';
+import { useActions } from '@/store';
 
 export function MissingTagCard({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function TagSection({ itemId, tagCode }: { itemId: string; tagCode: strin
   const { requestConfirmation } = useDialogs();
   const { unlinkTag } = useActions();
   const runAction = useRunAction();
-  const isPending = useIsPending(`items/${itemId}/tag`);
+  const isPending = useIsNoticeablyPending(`items/${itemId}/tag`);
 
   async function confirmUnlink() {
     const isConfirmed = await requestConfirmation({

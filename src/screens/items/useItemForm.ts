@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { showToast } from '@/components/shared/toasts';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -62,6 +63,7 @@ export function useItemForm({ route, navigation }: RootScreenProps<'ItemForm'>) 
   }
 
   async function saveItem(values: ValidItemValues) {
+    Keyboard.dismiss();
     const itemId = await storeFields(values);
     if (!tagChoice) return showItem(itemId, null);
     if (tagChoice === 'makeOwnTag') return showItem(itemId, ['MakeTag', { itemId }]);

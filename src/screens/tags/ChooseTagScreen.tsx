@@ -1,5 +1,4 @@
 import type { RootScreenProps } from '@/navigation/routes';
-import { playOutcomeHaptic } from '@/utils/haptics';
 
 import type { IdentifiedTag } from './tagChoice';
 import { TagEntry } from './TagEntry';
@@ -12,7 +11,6 @@ export function ChooseTagScreen({ route, navigation }: RootScreenProps<'ChooseTa
 
   async function returnIdentifiedTag(tag: IdentifiedTag) {
     if (!(await confirmLink(tag.tagCode)) || !navigation.isFocused()) return;
-    playOutcomeHaptic('success');
     navigation.popTo('ItemForm', { tagChoice: tag }, { merge: true });
   }
 

@@ -3,20 +3,22 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
+import { EmptyState } from '@/components/shared/EmptyState';
 import { ItemGate } from '@/components/shared/ItemGate';
+import { ItemTile } from '@/components/shared/ItemTile';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { IconTile, Notice, Row, RowGroup } from '@/components/ui';
+import { IconTile, Notice, Rings, Row, RowGroup } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useIsOffline } from '@/store';
 import { useTheme } from '@/theme';
 
-import { ItemPill } from './ItemPill';
-import { NfcStatus } from './NfcStatus';
 import { useTagPrompts } from './useTagPrompts';
+
+const PICTURE_HEIGHT_SHARE = 0.15;
 
 const MEDIA = [
   { medium: 'label', icon: QrCode, tone: 'purple' },
@@ -29,6 +31,7 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
   const { itemId } = route.params;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_SHARE);
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { issueTagCode, linkTag } = useActions();
@@ -57,9 +60,15 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
     <ItemGate itemId={itemId}>
       {(item) => (
         <Screen header={<StackHeader title={t('tags.make.title')} isModal />}>
-          <NfcStatus state="ready" title={t('tags.make.heading')} message={t('tags.make.message')}>
-            <ItemPill item={item} />
-          </NfcStatus>
+          <EmptyState
+            illustration={
+              <Rings size={pictureSize * 2}>
+                <ItemTile item={item} size={pictureSize} isRound />
+              </Rings>
+            }
+            title={t('tags.make.heading')}
+            message={t('tags.make.message')}
+          />
           {isOffline && <Notice tone="warning" icon={CloudOff} message={t('tags.make.offline')} />}
           {errorMessage && !isOffline && <Notice tone="danger" message={errorMessage} />}
           <RowGroup leadingSize={40}>

@@ -14,14 +14,13 @@ const RESERVED_HEIGHT = 516;
 const DISC_SCALE = 0.43;
 
 const RESULT_STYLES = {
-  idle: { icon: Nfc, tone: 'info', ringColor: 'mutedText' },
+  idle: { icon: Nfc, tone: 'neutral', ringColor: 'mutedText' },
   failed: { icon: TriangleAlert, tone: 'lost', ringColor: 'lost' },
-  succeeded: { icon: Check, tone: 'success', ringColor: 'confirmed' },
+  succeeded: { icon: Check, tone: 'confirmed', ringColor: 'confirmed' },
 } as const;
 
 export interface NfcStatusProps {
-  /** `ready` and `waiting` show the logo; `waiting` also pulses. */
-  state: 'ready' | 'waiting' | keyof typeof RESULT_STYLES;
+  state: 'waiting' | keyof typeof RESULT_STYLES;
   title: string;
   message: string;
   children?: ReactNode;
@@ -37,9 +36,9 @@ export function NfcStatus({ state, title, message, children }: NfcStatusProps) {
 
   return (
     <View style={styles.container}>
-      {state === 'ready' || state === 'waiting' ? (
-        <Rings size={ringsSize} isPulsing={state === 'waiting'}>
-          <LogoDisc size={ringsSize * DISC_SCALE} />
+      {state === 'waiting' ? (
+        <Rings size={ringsSize} isPulsing>
+          <LogoDisc size={Math.round(ringsSize * DISC_SCALE)} />
         </Rings>
       ) : (
         <ResultRings state={state} size={Math.max(MIN_RINGS_SIZE, ringsSize * 0.7)} />
