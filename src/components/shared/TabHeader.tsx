@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
-/** Estimated glyph widths, to decide before the first layout whether the button's label fits. */
+/** Estimated glyph widths, to decide before the first layout what fits on the title's line. */
 const TITLE_GLYPH_WIDTH = 15;
 const LABEL_GLYPH_WIDTH = 7.5;
 const FIXED_WIDTH = 104;
@@ -20,16 +20,17 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, addAction, trailing }: TabHeaderProps) {
   const { width, fontScale } = useWindowDimensions();
-  const textWidth =
-    title.length * TITLE_GLYPH_WIDTH + (addAction?.label.length ?? 0) * LABEL_GLYPH_WIDTH;
-  const hasWidthForLabel = textWidth * fontScale + FIXED_WIDTH <= width;
+  const availableWidth = (width - FIXED_WIDTH) / fontScale;
+  const titleWidth = title.length * TITLE_GLYPH_WIDTH;
+  const labelWidth = (addAction?.label.length ?? 0) * LABEL_GLYPH_WIDTH;
+  const hasWidthForLabel = titleWidth + labelWidth <= availableWidth;
 
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
         <Text
           role="heading"
-          variant="pageTitle"
+          variant={titleWidth <= availableWidth ? 'pageTitle' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.7}
