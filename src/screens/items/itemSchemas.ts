@@ -2,25 +2,15 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Item, ItemColour, ItemType } from '@/api/types';
-import { countCharacters } from '@/utils/countCharacters';
 import { parseReceiptNumber } from '@/utils/receiptNumber';
+import { createOptionalTextSchema, createTextSchema } from '@/utils/textSchema';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_LOCATION_LENGTH = 120;
 const MAX_NOTE_LENGTH = 300;
 
-/** The form's `photo` value for the item's current photo. Any other string is a picked file's URI. */
+/** The `photo` value for the item's current photo. Any other string is a picked file's URI. */
 export const SAVED_PHOTO = 'saved';
-
-function createTextSchema(t: TFunction, limit: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= limit, {
-      error: ({ input }) =>
-        t('items.tooLong', { limit, characterCount: countCharacters(String(input)) }),
-    });
-}
 
 export function createItemSchema(t: TFunction) {
   return z.object({
@@ -50,11 +40,9 @@ export function getItemFormValues(item: Item | undefined): ItemFormValues {
 }
 
 export function createLossDetailsSchema(t: TFunction) {
-  const createOptionalTextSchema = (limit: number) =>
-    createTextSchema(t, limit).transform((text) => text || null);
   return z.object({
-    lastKnownLocation: createOptionalTextSchema(MAX_LOCATION_LENGTH),
-    lostNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
+    lastKnownLocation: createOptionalTextSchema(t, MAX_LOCATION_LENGTH),
+    lostNote: createOptionalTextSchema(t, MAX_NOTE_LENGTH),
   });
 }
 
