@@ -22,16 +22,22 @@ export function getEnclosingRegion(scans: readonly LocatedScan[]): MapRegion {
   const south = scans.reduce((minimum, { lat }) => Math.min(minimum, lat), Infinity);
   const north = scans.reduce((maximum, { lat }) => Math.max(maximum, lat), -Infinity);
   const { west, span } = getLongitudeRange(scans.map(({ lng }) => lng));
-  const accuracySpan = (2 * (scans[0]?.accuracyM ?? 0)) / METRES_PER_DEGREE;
-  const addMargin = (delta: number) =>
-    Math.max(MIN_SPAN_DEGREES, Math.max(delta, accuracySpan) * MARGIN_FACTOR);
+  const latitude = (south + north) / 2;
+  const accuracyHeight = (2 * (scans[0]?.accuracyM ?? 0)) / METRES_PER_DEGREE;
+  const accuracyWidth = accuracyHeight / Math.cos((latitude * Math.PI) / 180);
+  const addMargin = (delta: number) => Math.max(MIN_SPAN_DEGREES, delta * MARGIN_FACTOR);
 
   return {
-    latitude: (south + north) / 2,
+    latitude,
     longitude: ((west + span / 2 + 180) % 360) - 180,
-    latitudeDelta: Math.min(addMargin(north - south), MAX_LATITUDE_SPAN),
-    longitudeDelta: Math.min(addMargin(span), 360),
+    latitudeDelta: Math.min(addMargin(Math.max(north - south, accuracyHeight)), MAX_LATITUDE_SPAN),
+    longitudeDelta: Math.min(addMargin(Math.max(span, accuracyWidth)), 360),
   };
+}
+
+/** Leaves the zoom to the map's width, however little of its height is uncovered. */
+export function fitRegionToWidth(region: Omit<MapRegion, 'latitudeDelta'>): MapRegion {
+  return { ...region, latitudeDelta: region.longitudeDelta / 1000 };
 }
 
 /** The shortest eastward range that holds all `longitudes`. It may cross the antimeridian. */

@@ -5,7 +5,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item, Scan } from '@/api/types';
-import { Card, Divider, IconTile, Notice, Row, Section, Touchable } from '@/components/ui';
+import { Card, Divider, IconTile, Notice, Row, Section } from '@/components/ui';
 import { useOpenScan } from '@/hooks/useOpenScan';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatMessage } from '@/i18n/formatMessage';
@@ -75,12 +75,12 @@ function RecentPositions({ item }: { item: Item }) {
   const [latestScan, ...earlierScans] = scans.slice(0, RECENT_POSITION_COUNT).filter(isLocated);
   if (!latestScan) return null;
   return (
-    <Touchable
-      aria-label={t('scans.map.open')}
+    <ScanMiniMap
+      item={item}
+      latestScan={latestScan}
+      earlierScans={earlierScans}
       onPress={() => openScansTab({ view: 'map', itemId: item.id })}
-    >
-      <ScanMiniMap item={item} latestScan={latestScan} earlierScans={earlierScans} />
-    </Touchable>
+    />
   );
 }
 
@@ -98,7 +98,7 @@ function RecentScanRow({ scan }: { scan: Scan }) {
     <Row
       title={formatDayAndTime(scan.at)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
-      subtitleLineCount={3}
+      subtitleLineCount={2}
       leading={
         <IconTile
           icon={latestMessage ? MessageCircle : locationIcon}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/api/types';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { useAdapters } from '@/services/AdaptersContext';
 import type { MapMarker, MapTileStatus } from '@/services/map/mapView';
 import { createThemedStyles, spacing, useTheme } from '@/theme';
@@ -19,10 +19,11 @@ interface ScanMiniMapProps {
   item: Item;
   latestScan: LocatedScan;
   earlierScans?: LocatedScan[];
+  onPress: () => void;
 }
 
 /** A static map with a pin on the latest position and a dot on each earlier one. */
-export function ScanMiniMap({ item, latestScan, earlierScans = [] }: ScanMiniMapProps) {
+export function ScanMiniMap({ item, latestScan, earlierScans = [], onPress }: ScanMiniMapProps) {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const { isDark } = useTheme();
@@ -44,7 +45,7 @@ export function ScanMiniMap({ item, latestScan, earlierScans = [] }: ScanMiniMap
   });
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View style={styles.frame}>
       <MapView
         // A map reads `initialRegion` only when it mounts.
         key={Object.values(region).join()}
@@ -65,12 +66,17 @@ export function ScanMiniMap({ item, latestScan, earlierScans = [] }: ScanMiniMap
           </Text>
         </View>
       )}
+      <Touchable
+        aria-label={t('scans.map.open')}
+        style={StyleSheet.absoluteFill}
+        onPress={onPress}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { height: MAP_HEIGHT, backgroundColor: colors.fill, pointerEvents: 'none' },
+  frame: { height: MAP_HEIGHT, backgroundColor: colors.fill },
   failure: {
     flex: 1,
     alignItems: 'center',

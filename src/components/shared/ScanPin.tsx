@@ -43,7 +43,7 @@ export function ScanPin({ item, isSelected = false, name, countLabel }: ScanPinP
           {name}
         </Text>
       )}
-      <View style={styles.pin}>
+      <View style={Boolean(countLabel) && styles.pinWithCount}>
         <Svg width={width} height={width * PIN_ASPECT_RATIO} viewBox="0 0 46 54">
           <Path d={PIN_OUTLINE} fill={getPinColor(item)} stroke={lightColors.card} />
           <Circle cx={23} cy={23} r={18.5} fill={getItemTileColor(item.colour, false)} />
@@ -90,7 +90,7 @@ function getPinColor({ colour }: Pick<Item, 'colour'>): string {
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', gap: spacing.xxs },
   // Phones clip a marker to its bounds, so the padding makes room for the count.
-  pin: { paddingHorizontal: spacing.s },
+  pinWithCount: { paddingHorizontal: spacing.xxl },
   illustration: {
     position: 'absolute',
     start: 0,
@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   name: {
-    maxWidth: 120,
+    maxWidth: 112,
     paddingHorizontal: spacing.m,
     paddingVertical: spacing.xxs,
     borderRadius: radii.smallTile,
@@ -108,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   count: {
     position: 'absolute',
-    end: 0,
+    start: PIN_WIDTH + spacing.xs,
     minWidth: 20,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xxs,

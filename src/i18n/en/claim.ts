@@ -20,7 +20,7 @@ export const claim = {
   },
   card: {
     title: 'Show this at the baggage desk',
-    noReceipt: 'On the sticker from check-in',
+    noReceipt: 'Not entered. It’s on your check-in sticker.',
     addDescription: 'Add brand and contents',
     availableOffline: 'Available offline',
   },

@@ -43,7 +43,7 @@ export const scans = {
     scansHere: '{{count, number}} scans here',
   },
   pin: {
-    age: 'Location shared {{age}}. Not a live position.',
+    age: 'Located {{age}}',
     message: 'Message from the finder',
     latestMessage: 'Latest: {{message}}',
     reply: 'Reply',

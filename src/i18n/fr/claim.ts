@@ -23,7 +23,7 @@ export const claim: Translation<typeof english> = {
   },
   card: {
     title: 'À montrer au service bagages',
-    noReceipt: 'Sur l’autocollant remis à l’enregistrement',
+    noReceipt: 'Non saisi. Il figure sur l’autocollant d’enregistrement.',
     addDescription: 'Ajouter marque et contenu',
     availableOffline: 'Disponible hors ligne',
   },

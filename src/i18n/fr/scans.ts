@@ -47,7 +47,7 @@ export const scans: Translation<typeof english> = {
     scansHere: '{{count, number}} scans ici',
   },
   pin: {
-    age: 'Position partagée {{age}}, pas en direct.',
+    age: 'Localisé {{age}}',
     message: 'Message reçu',
     latestMessage: 'Dernier : {{message}}',
     reply: 'Répondre',

@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { ScanMiniMap } from '@/components/shared/ScanMiniMap';
-import { Card, Icon, Row, Touchable } from '@/components/ui';
+import { Card, Row } from '@/components/ui';
 import { useOpenScan } from '@/hooks/useOpenScan';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
@@ -15,16 +14,15 @@ export function LocationCard({ scan, item }: { scan: LocatedScan; item: Item }) 
   const { t } = useTranslation();
   const { openScan } = useOpenScan();
   const { formatStamp } = useDateFormatter();
+  const showPin = () => openScan(scan);
   return (
     <Card style={styles.card}>
-      <Touchable accessibilityHint={t('scans.map.open')} onPress={() => openScan(scan)}>
-        <ScanMiniMap item={item} latestScan={scan} />
-        <Row
-          title={t('scans.locationShared')}
-          subtitle={`${formatStamp(scan.locatedAt)} · ${formatAccuracy(t, scan.accuracyM)}`}
-          trailing={<Icon icon={ChevronRight} size={18} color="mutedText" />}
-        />
-      </Touchable>
+      <ScanMiniMap item={item} latestScan={scan} onPress={showPin} />
+      <Row
+        title={t('scans.locationShared')}
+        subtitle={`${formatStamp(scan.locatedAt)} · ${formatAccuracy(t, scan.accuracyM)}`}
+        onPress={showPin}
+      />
     </Card>
   );
 }

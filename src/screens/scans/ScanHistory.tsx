@@ -99,7 +99,7 @@ export function ScanHistory({ filter, onShowPin, onClearFilters }: ScanHistoryPr
 // A virtualised list cannot wrap a day's rows in a Card, so each row draws its part of one.
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: 0 },
-  notices: { gap: spacing.m, marginBottom: spacing.xs },
+  notices: { gap: spacing.m, marginBottom: spacing.s },
   dayHeader: { paddingBottom: spacing.m },
   cell: {
     borderColor: colors.border,

@@ -32,7 +32,7 @@ export async function sendReply(page: Page, t: TFunction, text: string) {
 }
 
 export async function openClaimScreen(page: Page, t: TFunction, itemName: string) {
-  await page.getByRole('button', { name: itemName }).first().click();
+  await page.getByRole('button', { name: new RegExp(`^${itemName}`) }).click();
   await page
     .getByRole('button', { name: t('claim.title') })
     .first()

@@ -1,10 +1,10 @@
 import List from 'lucide-react-native/icons/list';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, Icon, IconButton } from '@/components/ui';
-import { shadows, spacing } from '@/theme';
+import { createThemedStyles, shadows, spacing } from '@/theme';
 
 interface MapControlsProps {
   pinCount: number;
@@ -15,6 +15,7 @@ interface MapControlsProps {
 /** They keep to the end corner, because Google's logo must stay visible in the other. */
 export function MapControls({ pinCount, onShowList, onShowAll }: MapControlsProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = t('scans.map.pinCount', { count: pinCount });
   return (
     <View style={styles.controls}>
@@ -22,20 +23,21 @@ export function MapControls({ pinCount, onShowList, onShowAll }: MapControlsProp
         label={label}
         aria-label={`${t('scans.map.list')}, ${label}`}
         leading={<Icon icon={List} size={18} />}
-        style={styles.listButton}
+        style={styles.button}
         onPress={onShowList}
       />
       <IconButton
         icon={Maximize}
         label={t('scans.map.showAll')}
         variant="floating"
+        style={styles.button}
         onPress={onShowAll}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   controls: {
     position: 'absolute',
     end: spacing.xl,
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.m,
   },
-  listButton: { borderWidth: 0, boxShadow: shadows.floating },
-});
+  button: { borderWidth: 1, borderColor: colors.border, boxShadow: shadows.floating },
+}));

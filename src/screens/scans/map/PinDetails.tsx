@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Item, Scan } from '@/api/types';
 import { ItemStatusBadge } from '@/components/shared/ItemStatusBadge';
@@ -23,6 +23,8 @@ import { SheetCloseButton } from './MapSheet';
 
 /** About one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
+/** On a shorter screen the texts are cut earlier, so that Reply needs no scrolling. */
+const MIN_HEIGHT_FOR_FULL_TEXT = 700;
 
 export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
   const styles = useStyles();
   const runAction = useRunAction();
   const { formatDayAndTime, formatAge } = useDateFormatter();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_TEXT;
   const replyLabel = t(scan.latestMessage ? 'scans.pin.reply' : 'scans.pin.write');
 
   function copyCoordinates() {
@@ -42,19 +45,26 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
       <View style={styles.header}>
         <ItemTile item={item} size={52} />
         <View style={styles.flexible}>
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.title}>
-              {item.name}
+          <Text role="heading" variant="cardTitle" numberOfLines={isCompact ? 1 : 2}>
+            {item.name}
+          </Text>
+          <View style={styles.subtitle}>
+            <Text variant="small" color="secondaryText">
+              {formatDayAndTime(scan.at)}
             </Text>
             {item.status !== 'normal' && <ItemStatusBadge status={item.status} />}
           </View>
-          <Text variant="small" color="secondaryText">
-            {formatDayAndTime(scan.at)} · {formatAccuracy(t, scan.accuracyM)}
-          </Text>
         </View>
         <SheetCloseButton />
       </View>
-      <FinderMessages scan={scan} />
+      <View style={styles.position}>
+        <Icon icon={MapPin} size={14} color="accent" />
+        <Text variant="small" color="secondaryText" style={styles.flexible}>
+          {t('scans.pin.age', { age: formatAge(scan.locatedAt) })} ·{' '}
+          {formatAccuracy(t, scan.accuracyM)}
+        </Text>
+      </View>
+      <FinderMessages scan={scan} lineCount={isCompact ? 2 : 4} />
       <View style={styles.actions}>
         <Button
           label={scan.isClosed ? t('scans.pin.viewConversation') : replyLabel}
@@ -70,18 +80,12 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
           onPress={copyCoordinates}
         />
       </View>
-      <View style={styles.age}>
-        <Icon icon={MapPin} size={14} color="mutedText" />
-        <Text variant="caption" color="mutedText" style={styles.title}>
-          {t('scans.pin.age', { age: formatAge(scan.locatedAt) })}
-        </Text>
-      </View>
     </View>
   );
 }
 
 /** The first message usually describes the place, so it stays beside the latest one. */
-function FinderMessages({ scan }: { scan: Scan }) {
+function FinderMessages({ scan, lineCount }: { scan: Scan; lineCount: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!scan.latestMessage) return null;
@@ -94,7 +98,7 @@ function FinderMessages({ scan }: { scan: Scan }) {
         <Text variant="caption" color="secondaryText">
           {t('scans.pin.message')}
         </Text>
-        <Text variant="body" numberOfLines={3}>
+        <Text variant="body" numberOfLines={lineCount}>
           {firstText}
         </Text>
         {latestText !== firstText && (
@@ -111,9 +115,9 @@ function FinderMessages({ scan }: { scan: Scan }) {
 const useStyles = createThemedStyles((colors) => ({
   details: { gap: spacing.l, paddingHorizontal: spacing.xl, paddingBottom: spacing.l },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.l, marginEnd: -spacing.m },
-  flexible: { flex: 1, gap: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
-  title: { flexShrink: 1 },
+  flexible: { flex: 1, gap: spacing.xxs },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.m },
+  position: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   messages: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -124,5 +128,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   actions: { flexDirection: 'row', gap: spacing.m },
   copyButton: { width: sizes.button, borderRadius: radii.control, backgroundColor: colors.tint },
-  age: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));

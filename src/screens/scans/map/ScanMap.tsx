@@ -11,6 +11,7 @@ import type { LocatedScan } from '@/utils/scanLocation';
 
 import { FILTER_BAR_HEIGHT } from '../ScanFilterBar';
 import { MapControls } from './MapControls';
+import { MapNotices } from './MapNotices';
 import { PinListFallback, PinListSheet } from './PinList';
 import { PinSheet } from './PinSheet';
 import { createScanIndex, type ScanCluster } from './scanClusters';
@@ -18,7 +19,9 @@ import { useMapCamera } from './useMapCamera';
 import { useScanMarkers } from './useScanMarkers';
 
 /** The height that stays free above a sheet, for the selected pin. */
-const MIN_VISIBLE_MAP_HEIGHT = 88;
+const MIN_VISIBLE_MAP_HEIGHT = 76;
+/** Keeps the name above an outermost pin on screen. */
+const SIDE_PADDING = spacing.xxl;
 
 interface ScanMapProps {
   /** Newest first, and not empty. */
@@ -40,13 +43,15 @@ export function ScanMap({ scans, selectedScanId, onSelect, notices }: ScanMapPro
   const [listedScanIds, setListedScanIds] = useState<Set<string> | 'all' | null>(null);
 
   const selectedScan = scans.find(({ id }) => id === selectedScanId);
-  const { mapRef, initialRegion, moveToRegion, showOverview } = useMapCamera(
+  const { mapRef, initialRegion, moveToRegion, showOverview } = useMapCamera({
     scans,
     selectedScan,
+    visibleHeight: height - noticesHeight,
     sheetHeight,
-  );
+  });
   const [region, setRegion] = useState(initialRegion);
-  const index = useMemo(() => createScanIndex(scans, windowSize.width), [scans, windowSize.width]);
+  const mapWidth = windowSize.width - 2 * SIDE_PADDING;
+  const index = useMemo(() => createScanIndex(scans, mapWidth), [scans, mapWidth]);
   const markers = useScanMarkers({
     entries: useMemo(() => index.findMarkers(region), [index, region]),
     selectedScan,
@@ -87,8 +92,8 @@ export function ScanMap({ scans, selectedScanId, onSelect, notices }: ScanMapPro
             // A pin stands above its coordinate.
             top: FILTER_BAR_HEIGHT + PIN_HEIGHT + (selectedScan ? 0 : noticesHeight),
             bottom: selectedScan ? sheetHeight : 0,
-            left: 0,
-            right: 0,
+            left: SIDE_PADDING,
+            right: SIDE_PADDING,
           }}
           onRegionChange={setRegion}
           onPress={closeSheets}
@@ -99,12 +104,9 @@ export function ScanMap({ scans, selectedScanId, onSelect, notices }: ScanMapPro
       {!hasTiles && <PinListFallback scans={scans} onSelect={selectScan} notices={notices} />}
       {hasTiles && !selectedScan && listedScans.length === 0 && (
         <>
-          <View
-            style={styles.notices}
-            onLayout={(event) => setNoticesHeight(event.nativeEvent.layout.height)}
-          >
+          <MapNotices height={noticesHeight} onHeightChange={setNoticesHeight}>
             {notices}
-          </View>
+          </MapNotices>
           <MapControls
             pinCount={scans.length}
             onShowList={() => setListedScanIds('all')}
@@ -139,5 +141,4 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   map: { position: 'absolute', top: -FILTER_BAR_HEIGHT, bottom: 0, start: 0, end: 0 },
   hidden: { opacity: 0 },
-  notices: { gap: spacing.m, marginHorizontal: spacing.xl },
 });

@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 
 import type { Coordinate, MapRegion } from '@/services/map/mapView';
-import type { LocatedScan } from '@/utils/scanLocation';
+import { fitRegionToWidth, type LocatedScan } from '@/utils/scanLocation';
 
 /** The width of the world at zoom 0, in points. */
 const TILE_SIZE = 256;
@@ -65,9 +65,7 @@ export function createScanIndex(scans: LocatedScan[], mapWidth: number) {
   function getExpansionRegion({ clusterId, coordinate }: ScanCluster): MapRegion | null {
     const zoom = index.getClusterExpansionZoom(clusterId);
     if (zoom > MAX_ZOOM) return null;
-    const longitudeDelta = spanAtZoomZero / 2 ** zoom;
-    // A flat region leaves the zoom to the map's width, whatever its height and latitude.
-    return { ...coordinate, longitudeDelta, latitudeDelta: longitudeDelta / 100 };
+    return fitRegionToWidth({ ...coordinate, longitudeDelta: spanAtZoomZero / 2 ** zoom });
   }
 
   const getScanIds = ({ clusterId }: ScanCluster) =>

@@ -40,7 +40,13 @@ export function useScanMarkers(options: ScanMarkersOptions): MapMarker[] {
     return {
       id: [scan.id, isSelected, getAppearanceKey(item)].join(),
       coordinate: getCoordinate(scan),
-      pin: item && <ScanPin item={item} name={getPinName(item)} isSelected={isSelected} />,
+      pin: item && (
+        <ScanPin
+          item={item}
+          name={isSelected ? undefined : getPinName(item)}
+          isSelected={isSelected}
+        />
+      ),
       zIndex: isSelected ? 2 : 1,
       accessibilityLabel: `${item?.name}, ${formatDayAndTime(scan.at)}`,
       onPress: () => onScanPress(scan.id),
