@@ -35,7 +35,7 @@ test('a name of 60 emoji is accepted', () => {
 
 test.each([
   [{ displayName: ' ' }, 'displayName', t('auth.validation.nameRequired')],
-  [{ displayName: 'a'.repeat(61) }, 'displayName', 'Use 60 characters at most.'],
+  [{ displayName: 'a'.repeat(61) }, 'displayName', 'Use 60 characters at most. You have 61.'],
   [{ phone: '0639', sharePhone: true }, 'phone', t('auth.validation.phoneInvalid')],
   [{ email: '<script>alert(1)</script>' }, 'email', t('auth.validation.emailInvalid')],
   [{ sharePhone: true }, 'phone', t('auth.validation.sharedPhoneRequired')],

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { countCharacters } from './countCharacters';
 import { parseEmail } from './email';
 import { parsePhone } from './phone';
+import { createTextSchema } from './textSchema';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 const MAX_DISPLAY_NAME_LENGTH = 60;
@@ -57,14 +58,10 @@ export function createFieldSchemas(t: TFunction) {
 export function createProfileSchema(t: TFunction, regionCode: string | null | undefined) {
   return z
     .object({
-      displayName: z
-        .string()
-        .trim()
-        .min(1, t('auth.validation.nameRequired'))
-        .refine(
-          (name) => countCharacters(name) <= MAX_DISPLAY_NAME_LENGTH,
-          t('auth.validation.nameTooLong', { max: MAX_DISPLAY_NAME_LENGTH }),
-        ),
+      displayName: createTextSchema(t, MAX_DISPLAY_NAME_LENGTH).min(
+        1,
+        t('auth.validation.nameRequired'),
+      ),
       phone: createOptionalSchema(
         createParsedSchema(
           (input) => parsePhone(input, regionCode),

@@ -12,7 +12,8 @@ import { gradients, radii, sizes, spacing } from '@/theme';
 const MIN_HEIGHT_FOR_SCENE = 700;
 const SCENE_WIDTH = { min: 140, max: 320 };
 const SCENE_ASPECT_RATIO = 1.8;
-const RINGS_SIZE = 560;
+/** The rings' diameter relative to the scene's width. Larger rings lower the tagline's contrast. */
+const RINGS_SCALE = 1.2;
 
 /** The brand on its gradient. It takes the height that the form leaves. */
 export function AuthHero() {
@@ -23,11 +24,6 @@ export function AuthHero() {
   return (
     <View style={styles.hero}>
       <Gradient colors={gradients.brand} />
-      {hasScene && (
-        <View style={styles.rings}>
-          <Rings size={RINGS_SIZE} color="onPrimary" />
-        </View>
-      )}
       <View style={[styles.brand, hasScene && styles.centeredBrand]}>
         <View style={styles.wordmark}>
           <Illustration name="logo-inverse" size={hasScene ? 48 : 36} />
@@ -55,10 +51,15 @@ function FittedScene() {
       onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
     >
       {width >= SCENE_WIDTH.min && (
-        // The illustrations have a transparent margin below their wheels.
-        <View style={[styles.scene, { bottom: -width * 0.03 }]}>
-          <LuggageScene width={width} isOnBrandColor />
-        </View>
+        <>
+          <View style={[styles.layer, { bottom: (-width * RINGS_SCALE) / 2 }]}>
+            <Rings size={width * RINGS_SCALE} color="onPrimary" />
+          </View>
+          {/* The illustrations have a transparent margin below their wheels. */}
+          <View style={[styles.layer, { bottom: -width * 0.03 }]}>
+            <LuggageScene width={width} isOnBrandColor />
+          </View>
+        </>
       )}
     </View>
   );
@@ -84,7 +85,6 @@ function LanguageSwitch() {
 const styles = StyleSheet.create({
   // The form's rounded corners overlap the bottom padding.
   hero: { flexGrow: 1, paddingBottom: radii.sheet, overflow: 'hidden' },
-  rings: { position: 'absolute', alignSelf: 'center', bottom: radii.sheet - RINGS_SIZE / 2 },
   brand: {
     gap: spacing.xxs,
     paddingTop: spacing.m,
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   centeredBrand: { alignItems: 'center', paddingTop: sizes.touchTarget },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   sceneArea: { flexGrow: 1 },
-  scene: { position: 'absolute', alignSelf: 'center' },
+  layer: { position: 'absolute', alignSelf: 'center' },
   languageSwitch: {
     position: 'absolute',
     top: 0,

@@ -7,7 +7,7 @@ import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
 import { FormTextField, Text, Touchable } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useAppActions } from '@/store';
+import { useAppActions, useSignOutReason } from '@/store';
 import { spacing } from '@/theme';
 import { createFieldSchemas } from '@/utils/accountSchemas';
 
@@ -18,6 +18,7 @@ import { SignOutNotice } from './SignOutNotice';
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { signIn } = useAppActions();
+  const signOutReason = useSignOutReason();
   const fields = createFieldSchemas(t);
   const form = useActionForm({
     schema: z.object({ email: fields.email, password: fields.currentPassword }),
@@ -27,14 +28,14 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
 
   return (
     <AuthLayout
-      title={t('auth.signIn.title')}
+      title={t(signOutReason === 'account_deleted' ? 'auth.signIn.submit' : 'auth.signIn.title')}
       alternative={{
         question: t('auth.signIn.noAccount'),
         label: t('auth.signIn.createAccount'),
         onPress: () => navigation.navigate('SignUp', { email: form.getValues('email') }),
       }}
     >
-      <SignOutNotice />
+      {signOutReason && <SignOutNotice reason={signOutReason} />}
       <FormTextField
         control={form.control}
         name="email"

@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
-import { useSignOutReason } from '@/store';
 
 const APPEARANCES = {
   session_expired: { tone: 'warning', icon: Clock },
@@ -11,10 +10,8 @@ const APPEARANCES = {
 } as const;
 
 /** Explains a sign-out that the user did not make with the Sign out button. */
-export function SignOutNotice() {
+export function SignOutNotice({ reason }: { reason: keyof typeof APPEARANCES }) {
   const { t } = useTranslation();
-  const reason = useSignOutReason();
-  if (!reason) return null;
   return (
     <Notice
       {...APPEARANCES[reason]}
