@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
-/** The chapters in reading order, each with the states that test/screens/guide.screens.ts captures. */
+/** The chapters in reading order, with the states that test/screens/guide.screens.ts captures. */
 export const CHAPTER_PICTURES = {
   account: ['sign-up', 'onboarding'],
   items: ['dashboard', 'item-form'],
@@ -18,7 +18,6 @@ export const CHAPTER_PICTURES = {
 } as const;
 
 export type ChapterId = keyof typeof CHAPTER_PICTURES;
-export type PictureName = (typeof CHAPTER_PICTURES)[ChapterId][number];
 
 /** Returns the app's own text for `key` as bold HTML, so that the guide matches the screens. */
 export type FormatLabel = (key: ParseKeys) => string;

@@ -1,5 +1,6 @@
 import { expect, recordScan, test, waitForMail, waitForMailedCode } from './support';
 import { getExactButton, getField, openSettings } from './support/accountSteps';
+import { pressDialogButton } from './support/itemSteps';
 
 test('a confirmed address receives an email for a scan', async ({ page, phone, owner, t }) => {
   const { tagCode } = await owner.createTaggedItem({ name: 'Cello case' });
@@ -24,7 +25,7 @@ test('email alerts can be turned off', async ({ page, phone, owner, t }) => {
 
   const name = t('settings.emailAlerts.turnOff');
   await getExactButton(page, name).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await pressDialogButton(page, name);
 
   await expect.poll(() => owner.sendRequest('GET', '/account')).toMatchObject({ alertEmail: null });
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { getExactButton, getField, openSettings, submitSignIn } from './support/accountSteps';
+import { pressDialogButton } from './support/itemSteps';
 
 test('acceptance check 11: French stays after the app is reopened', async ({
   page,
@@ -100,7 +101,7 @@ test('an offline sign-out revokes the session once online', async ({ page, phone
   await phone.updateSettings({ network: 'offline' });
 
   await getExactButton(page, name).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await pressDialogButton(page, name);
   await expect(page.getByText(t('auth.signIn.title'))).toBeVisible();
   await phone.updateSettings({ network: 'online' });
 

@@ -8,6 +8,7 @@ import {
   openSettings,
   overrideServiceInfo,
 } from '../e2e/support/accountSteps';
+import { openTab } from '../e2e/support/controls';
 import type { Fixtures } from '../e2e/support/fixtures';
 import { getButton, openItem } from '../e2e/support/itemSteps';
 import { defineScenario } from './support/scenario';
@@ -92,19 +93,18 @@ defineScenario('guide: tags', async ({ page, phone, createOwner, language, t, ca
 
 defineScenario('guide: tabs', async ({ page, phone, createOwner, language, t, capture }) => {
   const { owner, texts } = await createTraveller(createOwner, language);
-  const openTab = (name: string) => page.getByRole('tab', { name }).click();
   await phone.openApp(owner);
   await expect(page.getByText(texts.finderMessage)).toBeVisible();
   await capture('dashboard');
 
-  await openTab(t('common.tabs.scans'));
+  await openTab(page, t('common.tabs.scans'));
   await page.getByTestId('map').getByRole('button', { name: texts.suitcase }).click();
   await capture('map');
 
-  await openTab(t('common.tabs.flights'));
+  await openTab(page, t('common.tabs.flights'));
   await capture('flights');
 
-  await openTab(t('common.tabs.tracker'));
+  await openTab(page, t('common.tabs.tracker'));
   await capture('tracker');
 
   await openSettings(page, t);

@@ -7,6 +7,9 @@ import {
 } from '../e2e/support/accountSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
+/** Chromium's PDF plugin paints after the frame has loaded, and signals nothing to the page. */
+const PDF_RENDER_DELAY_MS = 5000;
+
 defineScenario('settings', async ({ page, phone, createOwner, t, capture }) => {
   await phone.openApp(await createOwner({ sharePhone: true, shareEmail: true }));
   await openSettings(page, t);
@@ -105,6 +108,7 @@ defineScenario('user guide viewer', async ({ page, phone, createOwner, t, captur
   await page.unroute('**/*.pdf*');
   await getExactButton(page, t('common.retry')).click();
   await expect(page.getByText(t('settings.guide.saved'))).toBeVisible();
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
   await capture('guide');
 });
 

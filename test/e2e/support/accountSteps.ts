@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import type { Credentials } from '@/api/auth';
 import type { ServiceInfo } from '@/api/types';
 
+import { openTab, pressButton } from './controls';
+
 export function getField(page: Page, label: string) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
@@ -23,7 +25,7 @@ export async function submitSignIn(page: Page, t: TFunction, credentials: Creden
 }
 
 export async function submitSignUp(page: Page, t: TFunction, credentials: Credentials) {
-  await page.getByRole('button', { name: t('auth.signIn.createAccount') }).click();
+  await pressButton(page, t('auth.signIn.createAccount'));
   await getExactButton(page, t('auth.signUp.submit')).waitFor();
   await fillCredentials(page, t, credentials);
   await getExactButton(page, t('auth.signUp.submit')).click();
@@ -31,8 +33,8 @@ export async function submitSignUp(page: Page, t: TFunction, credentials: Creden
 
 /** Opens the Settings tab and, when `rowTitle` is given, taps that row. */
 export async function openSettings(page: Page, t: TFunction, rowTitle?: string) {
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  if (rowTitle) await page.getByRole('button', { name: rowTitle }).click();
+  await openTab(page, t('common.tabs.settings'));
+  if (rowTitle) await pressButton(page, rowTitle);
 }
 
 /** Changes what the app reads from GET /service; the server itself keeps its configuration. */
