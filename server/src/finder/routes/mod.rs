@@ -38,7 +38,7 @@ pub fn build_router(config: &Config) -> Router<AppState> {
         )
         .fallback(home::get_not_found_page)
         .layer(middleware::map_response(add_security_headers))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Precise(2)))
+        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
 }
 
 /// The route's only path parameter. It is empty when it is not valid UTF-8.
