@@ -14,7 +14,7 @@ use crate::config::Config;
 use crate::finder::ScanRecorder;
 use crate::flights::FlightLookupCache;
 use crate::live::LiveHub;
-use crate::photos::PhotoEncoder;
+use crate::photos::{MAX_CONCURRENT_UPLOADS, PhotoEncoder};
 use crate::rate_limit::RateLimits;
 
 #[derive(Clone)]
@@ -28,6 +28,7 @@ pub struct SharedState {
     pub session_keys: SessionKeys,
     pub password_hasher: PasswordHasher,
     pub photo_encoder: PhotoEncoder,
+    pub photo_upload_permits: Semaphore,
     pub flight_lookups: FlightLookupCache,
     pub scan_recorder: ScanRecorder,
     pub live: LiveHub,
@@ -47,6 +48,7 @@ impl AppState {
             password_hasher: PasswordHasher::default(),
             rate_limits: RateLimits::default(),
             photo_encoder: PhotoEncoder::default(),
+            photo_upload_permits: Semaphore::new(MAX_CONCURRENT_UPLOADS),
             flight_lookups: FlightLookupCache::new(adapters.flight_source.clone()),
             scan_recorder: ScanRecorder::start(&pool),
             live: LiveHub::new(shutdown.clone()),

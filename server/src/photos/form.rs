@@ -23,11 +23,9 @@ pub struct PhotoUpload {
     pub file: Bytes,
 }
 
-impl<S: Send + Sync> FromRequest<S> for PhotoUpload {
-    type Rejection = ApiError;
-
-    async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
-        let mut multipart = Multipart::from_request(request, state)
+impl PhotoUpload {
+    pub async fn read_from_request(request: Request) -> ApiResult<Self> {
+        let mut multipart = Multipart::from_request(request, &())
             .await
             .map_err(|rejection| ApiError::new(ErrorCode::InvalidRequest, rejection.body_text()))?;
         let (mut photo_id, mut file) = (None, None);

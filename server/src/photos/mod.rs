@@ -20,6 +20,7 @@ pub use download::get_photo_url;
 pub use encoder::PhotoEncoder;
 pub use s3_store::S3PhotoStore;
 pub use store::PhotoStore;
+pub use upload::MAX_CONCURRENT_UPLOADS;
 
 use crate::config::Environment;
 use crate::error::{ApiError, ErrorCode};

@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use axum::extract::State;
+use axum::extract::{Request, State};
 use uuid::Uuid;
 
 use super::{convert_store_error, form::PhotoUpload, remove_item_photo};
@@ -12,6 +12,9 @@ use crate::{
     jobs::{Job, enqueue_job_after},
     state::AppState,
 };
+
+/// Each upload in progress holds up to 10 MB.
+pub const MAX_CONCURRENT_UPLOADS: usize = 16;
 
 /// Far longer than the request timeout, so the job never runs during its own upload.
 const ORPHAN_CHECK_DELAY: Duration = Duration::from_secs(10 * 60);
@@ -29,8 +32,15 @@ pub async fn upload_photo(
     State(state): State<AppState>,
     Session { user_id, .. }: Session,
     Path(id): Path<Uuid>,
-    upload: PhotoUpload,
+    request: Request,
 ) -> ApiResult<Json<Item>> {
+    // An upload that waits for its permit leaves its body unread, so it uses no memory.
+    let _permit = state
+        .photo_upload_permits
+        .acquire()
+        .await
+        .map_err(anyhow::Error::from)?;
+    let upload = PhotoUpload::read_from_request(request).await?;
     let item = get_item(&state.pool, user_id, id).await?;
     if item.photo_id == Some(upload.photo_id) {
         return Ok(Json(item));
