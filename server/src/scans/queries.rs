@@ -30,14 +30,12 @@ pub async fn check_scan_owner(
     owner_id: Uuid,
     scan_id: Uuid,
 ) -> ApiResult<()> {
-    sqlx::query!(
-        "SELECT id FROM scans WHERE id = $1 AND owner_id = $2",
-        scan_id,
-        owner_id
-    )
-    .fetch_optional(executor)
-    .await?
-    .ok_or_else(|| ApiError::not_found("scan"))?;
+    // With owner_id in the WHERE clause, the generic plan reads the owner's whole history index.
+    sqlx::query_scalar!("SELECT owner_id FROM scans WHERE id = $1", scan_id)
+        .fetch_optional(executor)
+        .await?
+        .filter(|&scan_owner_id| scan_owner_id == owner_id)
+        .ok_or_else(|| ApiError::not_found("scan"))?;
     Ok(())
 }
 
