@@ -42,6 +42,22 @@ test('a loss report made offline says that finders cannot see it', async ({
   expect(await owner.listItems()).toMatchObject([{ status: 'lost' }]);
 });
 
+test('a loss report stays pending while the server does not answer', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  const item = await owner.createTaggedItem();
+  await phone.openApp(owner);
+  await openItem(page, item);
+  await phone.updateSettings({ network: 'unresponsive' });
+
+  await getButton(page, 'Report lost').click();
+
+  await expect(page.getByText('Finders can’t see this yet')).toBeVisible();
+  await expect(getVisibleText(page, /^Pending$/)).toBeVisible();
+});
+
 test('a lost item is marked found, then returned to normal', async ({ page, phone, owner }) => {
   const item = await owner.createTaggedItem({ isLost: true });
   await phone.openApp(owner);

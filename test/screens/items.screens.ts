@@ -33,6 +33,14 @@ defineScenario('item form', async ({ page, phone, createOwner, t, capture }) => 
   await getButton(page, t('common.openSettings')).scrollIntoViewIfNeeded();
   await capture('form-camera-denied');
 
+  await getButton(page, t('items.photo.add')).click();
+  await phone.choosePhoto(
+    () => pressDialogButton(page, t('items.photo.library')),
+    Buffer.from('%PDF'),
+  );
+  await page.getByText(t('errors.invalid_image')).scrollIntoViewIfNeeded();
+  await capture('form-not-an-image');
+
   const photo = await createPhoto(page);
   await getButton(page, t('items.photo.add')).click();
   await phone.choosePhoto(() => pressDialogButton(page, t('items.photo.library')), photo);
@@ -104,6 +112,15 @@ defineScenario('item detail offline', async ({ page, phone, createOwner, t, capt
   await expect(page.getByText(t('tags.link.queued'))).toBeHidden();
   await capture('detail-pending');
 
+  await getButton(page, t('common.edit')).click();
+  await page.getByRole('radio', { name: t('common.itemTypes.bike') }).click();
+  await capture('form-edit-offline');
+
+  await getButton(page, t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('form-unsaved-changes');
+
+  await pressDialogButton(page, t('common.unsavedChanges.discard'));
   await getButton(page, t('items.markFound')).click();
   await (await createOwner()).createTaggedItem({ tagCode });
   await phone.updateSettings({ network: 'online' });

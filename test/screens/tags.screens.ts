@@ -74,6 +74,10 @@ defineScenario('make a tag', async ({ page, phone, createOwner, t, capture }) =>
   await captureHeading('sticker-failed', t('tags.nfc.tooSmall.title'));
 
   await getButton(page, t('common.retry')).click();
+  await phone.presentTag({ url: 'https://example.com/menu' });
+  await captureHeading('sticker-overwrite', t('tags.sticker.overwriteTitle'));
+
+  await pressDialogButton(page, t('tags.sticker.overwrite'));
   await phone.presentTag({ url: null });
   await captureHeading('sticker-written', t('tags.sticker.writtenTitle'));
 

@@ -160,6 +160,8 @@ export const tags = {
   label: {
     title: 'QR label',
     qrCode: 'QR code for {{address}}',
+    copyAddress: 'Copies the address',
+    addressCopied: 'Address copied',
     print: 'Print',
     share: 'Share PDF',
     steps: {

@@ -46,9 +46,8 @@ export const items: Translation<typeof english> = {
   markFound: 'Marquer comme retrouvé',
   backToNormal: 'Revenir à la normale',
   pendingStatus: {
-    lostTitle: 'Pas encore visible par qui le trouve',
-    lostMessage:
-      'Votre déclaration de perte est enregistrée sur ce téléphone et partira dès qu’il sera en ligne.',
+    lostTitle: 'La perte n’est pas encore affichée',
+    lostMessage: 'Qui scanne l’étiquette ne la verra qu’une fois ce téléphone de nouveau en ligne.',
     clearedTitle: 'Il peut encore apparaître comme perdu',
     clearedMessage:
       'Ce changement est enregistré sur ce téléphone et partira dès qu’il sera en ligne.',
@@ -70,8 +69,8 @@ export const items: Translation<typeof english> = {
     notePlaceholder: 'Ce qui s’est passé, à qui vous avez parlé…',
     privacy:
       'Ces informations sont facultatives et privées. La personne qui trouve l’objet ne les voit jamais.',
-    airline: 'Perdu par une compagnie aérienne ?',
-    airlineHint: 'Cette déclaration ne prévient aucune compagnie',
+    airline: 'Perdu en avion ?',
+    airlineHint: 'La compagnie aérienne n’est pas prévenue',
     openClaim: 'Réclamation en cours',
     openClaimHint: 'Votre fiche pour le comptoir et vos délais',
   },

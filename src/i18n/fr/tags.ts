@@ -120,7 +120,7 @@ export const tags: Translation<typeof english> = {
   make: {
     title: 'Créer votre étiquette',
     heading: 'Faites-la vous-même',
-    message: 'Revoir vous attribue un nouveau code, à mettre sur papier, sur une puce ou les deux.',
+    message: 'Revoir vous attribue un nouveau code, à imprimer ou à écrire sur une puce.',
     label: 'Imprimer un QR code',
     labelHint: 'Lisible par tous les téléphones',
     sticker: 'Écrire un autocollant NFC',
@@ -173,6 +173,8 @@ export const tags: Translation<typeof english> = {
   label: {
     title: 'Étiquette à imprimer',
     qrCode: 'QR code de {{address}}',
+    copyAddress: 'Copie l’adresse',
+    addressCopied: 'Adresse copiée',
     print: 'Imprimer',
     share: 'Partager',
     steps: {

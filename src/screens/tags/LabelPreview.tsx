@@ -1,3 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -5,7 +7,8 @@ import { SvgXml } from 'react-native-svg';
 
 import type { IssuedTagCode } from '@/api/types';
 import { TagCodeBadge } from '@/components/shared/TagCodeBadge';
-import { Card, Gradient, Illustration, Perforation, Text } from '@/components/ui';
+import { Card, Gradient, Icon, Illustration, Perforation, Text, Touchable } from '@/components/ui';
+import { useRunAction } from '@/hooks/useRunAction';
 import { gradients, radii, spacing } from '@/theme';
 
 import { buildQrCodeSvg } from './qrCode';
@@ -15,6 +18,7 @@ const MAX_QR_CODE_SIZE = 216;
 
 export function LabelPreview({ tag }: { tag: IssuedTagCode }) {
   const { t } = useTranslation();
+  const runAction = useRunAction();
   const { height } = useWindowDimensions();
   const qrCodeSvg = useMemo(() => buildQrCodeSvg(tag.url), [tag.url]);
   const qrCodeSize = Math.min(MAX_QR_CODE_SIZE, height * 0.28);
@@ -45,9 +49,16 @@ export function LabelPreview({ tag }: { tag: IssuedTagCode }) {
       <Perforation />
       <View style={styles.stub}>
         <TagCodeBadge tagCode={tag.tagCode} />
-        <Text variant="small" color="secondaryText" align="center" selectable>
-          {address}
-        </Text>
+        <Touchable
+          accessibilityHint={t('tags.label.copyAddress')}
+          onPress={() => runAction(setStringAsync(tag.url), t('tags.label.addressCopied'))}
+          style={styles.address}
+        >
+          <Text variant="small" color="secondaryText" align="center" style={styles.addressText}>
+            {address}
+          </Text>
+          <Icon icon={Copy} size={16} color="link" />
+        </Touchable>
       </View>
     </Card>
   );
@@ -62,5 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
-  stub: { alignItems: 'center', gap: spacing.s, padding: spacing.l, paddingTop: spacing.xxs },
+  stub: { alignItems: 'center', paddingHorizontal: spacing.l, paddingTop: spacing.xxs },
+  address: { flexDirection: 'row', alignItems: 'center', gap: spacing.s, maxWidth: '100%' },
+  addressText: { flexShrink: 1 },
 });

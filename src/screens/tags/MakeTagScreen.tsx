@@ -15,6 +15,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useIsOffline } from '@/store';
 import { useTheme } from '@/theme';
+import { playOutcomeHaptic } from '@/utils/haptics';
 
 import { useTagPrompts } from './useTagPrompts';
 
@@ -52,7 +53,12 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
     if (!(await confirmReplacement())) return;
     setErrorMessage(null);
     setPendingMedium(medium);
-    await openMedium(medium).catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
+    try {
+      await openMedium(medium);
+    } catch (error) {
+      playOutcomeHaptic('error');
+      setErrorMessage(getErrorMessage(error));
+    }
     setPendingMedium(null);
   }
 
@@ -69,8 +75,10 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
             title={t('tags.make.heading')}
             message={t('tags.make.message')}
           />
-          {isOffline && <Notice tone="warning" icon={CloudOff} message={t('tags.make.offline')} />}
-          {errorMessage && !isOffline && <Notice tone="danger" message={errorMessage} />}
+          {isOffline && !errorMessage && (
+            <Notice tone="warning" icon={CloudOff} message={t('tags.make.offline')} />
+          )}
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
           <RowGroup leadingSize={40}>
             {MEDIA.map(({ medium, icon, tone }) => (
               <Row
@@ -83,7 +91,7 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
                     <ActivityIndicator color={colors.accent} aria-hidden />
                   ) : undefined
                 }
-                disabled={isOffline || pendingMedium !== null}
+                disabled={pendingMedium !== null}
                 onPress={() => selectMedium(medium)}
               />
             ))}

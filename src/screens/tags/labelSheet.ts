@@ -39,7 +39,7 @@ const STYLES = `
 `;
 
 /** The title and message that ask a finder to scan, in each label language. */
-export function getFinderInvitations(t: TFunction) {
+function getFinderInvitations(t: TFunction) {
   return LABEL_LANGUAGES.map((lng) => ({
     title: t('tags.label.finderTitle', { lng }),
     message: t('tags.label.finderMessage', { lng }),
@@ -54,6 +54,8 @@ export function buildLabelSheetHtml(t: TFunction, tag: IssuedTagCode, itemName: 
   const qrCode = buildQrCodeSvg(tag.url);
   const code = `<p class="code">${escapeHtml(tag.tagCode)}</p>`;
   const address = `<p class="address">${escapeHtml(formatShortAddress(tag.url))}</p>`;
+  // The full address does not fit on a small label. The site's home page accepts the code.
+  const host = `<p class="address">${escapeHtml(new URL(tag.url).host)}</p>`;
   const steps = LABEL_STEPS.map((step) => `<li>${escapeHtml(t(`tags.label.steps.${step}`))}</li>`);
   const invitations = getFinderInvitations(t);
   const fullInvitations = invitations.map(
@@ -61,7 +63,7 @@ export function buildLabelSheetHtml(t: TFunction, tag: IssuedTagCode, itemName: 
       `<p class="invitation"><b>${escapeHtml(title)}</b>${escapeHtml(message)}</p>`,
   );
   const shortInvitation = escapeHtml(invitations.map(({ title }) => title).join(' · '));
-  const sticker = `<div class="label sticker"><b>${shortInvitation}</b>${qrCode}${code}${address}</div>`;
+  const sticker = `<div class="label sticker"><b>${shortInvitation}</b>${qrCode}${code}${host}</div>`;
 
   return `<!doctype html>
     <meta charset="utf-8">

@@ -31,6 +31,8 @@ export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
   const handleResult = useEffectEvent(async (result: NfcReadResult) => {
     const tag = result.outcome === 'read' ? identifyTag(result, publicUrl) : null;
     if (!tag) {
+      // A tag was touched, and the prompt promised a vibration.
+      if (result.outcome === 'read' || result.outcome === 'noUrl') playOutcomeHaptic('error');
       setState({ step: 'failed', failure: result.outcome === 'read' ? 'noCode' : result.outcome });
       return;
     }
@@ -41,6 +43,7 @@ export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
       // The screen is still open only when the user declined a confirmation.
       setState({ step: 'failed', failure: 'cancelled' });
     } catch (error) {
+      playOutcomeHaptic('error');
       setState({ step: 'refused', error });
     }
   });
