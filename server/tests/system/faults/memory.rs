@@ -1,6 +1,11 @@
 //! Floods of expensive requests keep the server's peak memory bounded.
 
+use std::time::Duration;
+
 use futures_util::future::join_all;
+use tokio::io::AsyncWriteExt;
+use tokio::net::TcpStream;
+use tokio::time::timeout;
 
 use crate::helpers::TestDatabase;
 use crate::support::*;
@@ -69,4 +74,36 @@ async fn concurrent_sign_ins_do_not_all_hash_at_once() {
         growth < 200 + 19 * core_count,
         "peak memory grew by {growth} MB"
     );
+}
+
+#[tokio::test]
+async fn incomplete_uploads_are_not_all_buffered() {
+    let database = TestDatabase::create().await;
+    let server = ServerProcess::start(&database.url, &[]).await;
+    let owner = Owner::sign_up(&server.client).await;
+    let initial_peak = read_peak_memory_megabytes(&server);
+    let request_start = format!(
+        "PUT /api/v1/items/{}/photo HTTP/1.1\r\nhost: localhost\r\nauthorization: Bearer {}\r\n\
+         content-type: multipart/form-data; boundary=x\r\ncontent-length: 10000000\r\n\r\n\
+         --x\r\ncontent-disposition: form-data; name=\"file\"\r\n\r\n{}",
+        owner.item_id,
+        owner.client.token.as_ref().unwrap(),
+        "a".repeat(9_000_000),
+    );
+
+    let _open_streams = join_all((0..100).map(async |_| {
+        let mut stream = TcpStream::connect(&server.address).await.unwrap();
+        // The write blocks or fails when the server declines to read the body.
+        let _ = timeout(
+            Duration::from_secs(10),
+            stream.write_all(request_start.as_bytes()),
+        )
+        .await;
+        stream
+    }))
+    .await;
+
+    // Buffering all of them would take at least 900 MB.
+    let growth = read_peak_memory_megabytes(&server).saturating_sub(initial_peak);
+    assert!(growth < 600, "peak memory grew by {growth} MB");
 }
