@@ -1,4 +1,3 @@
-import sampleAccount from '../../dev/sampleAccount.json';
 import { createEmailAddress, createTagCode, expect, getTagUrl, test } from './support';
 import {
   expectItemDetail,
@@ -9,44 +8,26 @@ import {
   startNewItem,
   typeTagCode,
 } from './support/itemSteps';
-import { Owner } from './support/owner';
 
-test.describe('with the sample account’s tag released', () => {
-  const { email, password, tagCode } = sampleAccount;
-  const sampleOwner = new Owner();
-  let sampleTagPath;
+test('acceptance check 2: a typed code is saved in its canonical form', async ({
+  page,
+  phone,
+  owner,
+  t,
+}) => {
+  await phone.openApp(owner);
+  await startNewItem(page, t, 'Cabin bag');
+  await getButton(page, 'Link ID tag').click();
+  await typeTagCode(page, t, 'aaa-7k2q');
+  await getButton(page, 'Save item').click();
 
-  test.beforeEach(async () => {
-    sampleOwner.session = await sampleOwner.sendRequest('POST', '/auth/sign-in', {
-      email,
-      password,
-    });
-    const item = (await sampleOwner.listItems()).find(({ idTagCode }) => idTagCode === tagCode);
-    sampleTagPath = `/items/${item!.id}/tag`;
-    await sampleOwner.sendRequest('DELETE', sampleTagPath);
-  });
+  await expectItemDetail(page, 'Cabin bag');
+  await expect(getVisibleText(page, 'AAA-7K2Q')).toBeVisible();
+  expect(await owner.listItems()).toMatchObject([{ name: 'Cabin bag', idTagCode: 'AAA-7K2Q' }]);
 
-  test.afterEach(async ({ owner }) => {
-    for (const { id } of await owner.listItems()) await owner.sendRequest('DELETE', `/items/${id}`);
-    await sampleOwner.sendRequest('PUT', sampleTagPath, { tagCode });
-  });
-
-  test('acceptance check 2: a typed code is saved in its canonical form', async ({
-    page,
-    phone,
-    owner,
-    t,
-  }) => {
-    await phone.openApp(owner);
-    await startNewItem(page, t, 'Cabin bag');
-    await getButton(page, 'Link ID tag').click();
-    await typeTagCode(page, t, 'aaa-7k2q');
-    await getButton(page, 'Save item').click();
-
-    await expectItemDetail(page, 'Cabin bag');
-    await expect(getVisibleText(page, 'AAA-7K2Q')).toBeVisible();
-    expect(await owner.listItems()).toMatchObject([{ name: 'Cabin bag', idTagCode: 'AAA-7K2Q' }]);
-  });
+  // Releases the fixed code, for the next run on the same database.
+  const [item] = await owner.listItems();
+  await owner.sendRequest('DELETE', `/items/${item.id}/tag`);
 });
 
 test('acceptance check 10: a name edited offline is pending, then syncs', async ({
