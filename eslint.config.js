@@ -22,6 +22,15 @@ const missingInHermes = [
   ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({ property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
+const developmentImports = {
+  regex: '^(@/|\\./)?(\\.\\./)*(dev|test)(/|$)',
+  message: 'Production code must not import dev/ or test/.',
+};
+const screenImports = {
+  regex: '^@/screens/',
+  message: 'Move code that several areas share to components/shared, hooks or utils.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
@@ -52,21 +61,20 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        {
-          paths: rootImports,
-          patterns: [
-            {
-              regex: '^(@/|\\./)?(\\.\\./)*(dev|test)(/|$)',
-              message: 'Production code must not import dev/ or test/.',
-            },
-          ],
-        },
+        { paths: rootImports, patterns: [developmentImports, screenImports] },
       ],
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: `${HERMES_MESSAGE} Use expo-crypto.` },
       ],
+    },
+  },
+  {
+    files: ['src/navigation/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: rootImports, patterns: [developmentImports] }],
     },
   },
   {

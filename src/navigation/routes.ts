@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { StackScreenProps } from '@react-navigation/stack';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { IssuedTagCode } from '@/api/types';
-import type { ItemSummary, TagChoice } from '@/screens/tags/tagChoice';
+import type { ItemSummary, TagChoice } from '@/utils/tagChoice';
 
 export type TabParamList = {
   Home: undefined;
@@ -15,7 +15,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  // Account
   /** `email` carries what the user has typed from one form to the next. */
   SignIn: { email: string } | undefined;
   SignUp: { email: string };
@@ -23,7 +22,6 @@ export type RootStackParamList = {
   ResetPassword: { email: string };
   Onboarding: undefined;
 
-  // Settings
   ContactDetails: undefined;
   FinderPreview: undefined;
   EmailAlerts: { email: string };
@@ -33,11 +31,9 @@ export type RootStackParamList = {
   UserGuide: undefined;
   DeleteAccount: undefined;
 
-  // Home
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   RejectedChanges: undefined;
 
-  // Items and tags
   /** Without `itemId` the form adds an item. `ChooseTag` sets `tagChoice`. */
   ItemForm: { itemId?: string; tagChoice?: TagChoice } | undefined;
   ItemDetail: { itemId: string };
@@ -50,14 +46,12 @@ export type RootStackParamList = {
   /** Without `issuedTag` the sticker gets the item's current code. */
   WriteSticker: { itemId: string; issuedTag?: IssuedTagCode; shouldOverwrite?: boolean };
 
-  // Scans and claims
   Conversation: { scanId: string };
   Claim: { itemId: string };
   ClaimForm: { itemId: string };
   ClaimDescription: { itemId: string };
   ClaimSummary: { itemId: string };
 
-  // Flights and tracker
   /** `itemId` preselects that item. */
   AddFlight: { itemId?: string } | undefined;
   LinkFlight: { itemId: string };
@@ -70,6 +64,9 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
   RootStackParamList,
   Name
 >;
+
+/** For `useNavigation`, whose default type lacks stack actions such as `replace` and `popTo`. */
+export type RootNavigation = StackNavigationProp<RootStackParamList>;
 
 declare global {
   namespace ReactNavigation {

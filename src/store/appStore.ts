@@ -4,11 +4,11 @@ import { getServiceInfo } from '@/api/auth';
 import { createApiClient } from '@/api/client';
 import type { ServiceInfo } from '@/api/types';
 import type { Unsubscribe } from '@/services/subscription';
+import { coalesceCalls } from '@/utils/concurrency';
 
 import { createPreferenceActions, updatePreferences } from './actions/preferenceActions';
 import { createSessionActions } from './actions/sessionActions';
 import { INITIAL_APP_STATE, type AppState, type Preferences } from './appState';
-import { coalesceCalls } from './concurrency';
 import type { StoreEnvironment } from './environment';
 import { createSessionManager } from './session/sessionManager';
 import type { UserSession } from './session/userSession';

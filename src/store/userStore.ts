@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AppErrorCode } from '@/api/appError';
+import { createMutex } from '@/utils/concurrency';
 
-import { createMutex } from './concurrency';
 import type { QueueEntry } from './queue/queueEntry';
 import { applyQueue } from './queue/queueRules';
 import { shareStructure } from './shareStructure';

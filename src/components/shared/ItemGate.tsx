@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
 import PackageX from 'lucide-react-native/icons/package-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import type { RootStackParamList } from '@/navigation/routes';
+import type { RootNavigation } from '@/navigation/routes';
 import { useItem } from '@/store';
 
 import { EmptyState } from './EmptyState';
@@ -26,7 +25,7 @@ export function ItemGate({ itemId, children }: ItemGateProps) {
 
 function MissingItemScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<RootNavigation>();
   // A screen that has just deleted its own item is still visible while it closes.
   const isFocused = useIsFocused();
   return (

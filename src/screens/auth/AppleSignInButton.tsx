@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, type AppErrorCode } from '@/api/appError';
-import { FailureNotice } from '@/components/shared/account/FailureNotice';
+import { FailureNotice } from '@/components/shared/forms/FailureNotice';
 import { Button } from '@/components/ui';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAdapters } from '@/services/AdaptersContext';

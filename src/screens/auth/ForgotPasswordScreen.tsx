@@ -3,8 +3,8 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { useTranslation } from 'react-i18next';
 
 import { CodeRequestForm } from '@/components/shared/account/CodeRequestForm';
-import { FormIntroduction } from '@/components/shared/account/FormIntroduction';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { FormIntroduction } from '@/components/shared/forms/FormIntroduction';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';

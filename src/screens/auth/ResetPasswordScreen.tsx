@@ -2,10 +2,10 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormIntroduction } from '@/components/shared/account/FormIntroduction';
-import { inputProps } from '@/components/shared/account/inputProps';
 import { ResendCodeButton } from '@/components/shared/account/ResendCodeButton';
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { FormIntroduction } from '@/components/shared/forms/FormIntroduction';
+import { inputProps } from '@/components/shared/forms/inputProps';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { showToast } from '@/components/shared/toasts';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { inputProps } from '@/components/shared/account/inputProps';
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { inputProps } from '@/components/shared/forms/inputProps';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { FormTextField, Text, Touchable } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FailureNotice } from '@/components/shared/account/FailureNotice';
-import { inputProps } from '@/components/shared/account/inputProps';
+import { FailureNotice } from '@/components/shared/forms/FailureNotice';
+import { inputProps } from '@/components/shared/forms/inputProps';
 import { Button, FormTextField, Notice } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useLanguage } from '@/i18n/useLanguage';

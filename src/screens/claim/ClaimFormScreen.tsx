@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { DateField } from '@/components/shared/DateField';
+import { DateField } from '@/components/shared/forms/DateField';
 import { ItemGate } from '@/components/shared/ItemGate';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -14,8 +14,8 @@ import { Button, FormTextField, Notice } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
-import { getArrivalDate } from '@/screens/flights/flightSchedule';
 import { useActions } from '@/store';
+import { getArrivalDate } from '@/utils/flightSchedule';
 
 import { createClaimSchema } from './claimSchemas';
 import { FlightField } from './FlightField';

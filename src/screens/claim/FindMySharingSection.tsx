@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Section, StepList, Text } from '@/components/ui';
-import { useFindMy } from '@/screens/tracker/useFindMy';
+import { useFindMy } from '@/hooks/useFindMy';
 import { useTracker } from '@/store';
 
 const STEP_KEYS = ['open', 'share', 'send'] as const;

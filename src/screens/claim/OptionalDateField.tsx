@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateField } from '@/components/shared/DateField';
+import { DateField } from '@/components/shared/forms/DateField';
 import { Button } from '@/components/ui';
 import { spacing } from '@/theme';
 

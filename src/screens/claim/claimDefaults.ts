@@ -1,8 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { Flight, Item } from '@/api/types';
-import { getArrivalDate } from '@/screens/flights/flightSchedule';
 import { toCalendarDate } from '@/utils/calendarDate';
+import { getArrivalDate } from '@/utils/flightSchedule';
 
 /** A linked flight that left longer than this before the loss belongs to another trip. */
 const MAX_FLIGHT_AGE_DAYS = 7;

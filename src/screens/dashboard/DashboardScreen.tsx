@@ -8,11 +8,11 @@ import { ScreenFrame, useContentStyle } from '@/components/shared/Screen';
 import { SyncGate } from '@/components/shared/SyncGate';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
 import { TabHeader } from '@/components/shared/TabHeader';
-import { useFlightRefresh } from '@/screens/flights/useFlightRefresh';
+import { useFlightRefresh } from '@/hooks/useFlightRefresh';
 import { useAccount, useItems, useSyncStatus } from '@/store';
 
+import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardNotices } from './DashboardNotices';
-import { FirstItemInvitation } from './FirstItemInvitation';
 import { ITEM_TILE_SIZE, ItemCard } from './ItemCard';
 
 const renderItemCard = ({ item }: ListRenderItemInfo<Item>) => <ItemCard item={item} />;
@@ -33,7 +33,7 @@ export function DashboardScreen() {
 
   const [firstName] = displayName.split(' ');
   const openItemForm = () => navigation.navigate('ItemForm');
-  const isInvitationShown = items.length === 0 && lastSyncAt !== null;
+  const isEmptyStateShown = items.length === 0 && lastSyncAt !== null;
   const summary = [
     t('dashboard.itemCount', { count: items.length }),
     lostItems.length > 0 && t('dashboard.lostCount', { count: lostItems.length }),
@@ -46,7 +46,7 @@ export function DashboardScreen() {
           title={firstName ? t('dashboard.greeting', { name: firstName }) : t('dashboard.hello')}
           subtitle={items.length > 0 ? summary.filter(Boolean).join(', ') : t('dashboard.welcome')}
           addAction={
-            isInvitationShown ? undefined : { label: t('dashboard.addItem'), onPress: openItemForm }
+            isEmptyStateShown ? undefined : { label: t('dashboard.addItem'), onPress: openItemForm }
           }
         />
       }
@@ -60,7 +60,7 @@ export function DashboardScreen() {
         ListHeaderComponent={<DashboardNotices hasItems={items.length > 0} />}
         ListEmptyComponent={
           <SyncGate tileSize={ITEM_TILE_SIZE}>
-            <FirstItemInvitation onAddItem={openItemForm} />
+            <DashboardEmptyState onAddItem={openItemForm} />
           </SyncGate>
         }
       />

@@ -10,16 +10,17 @@ import { StyleSheet, View } from 'react-native';
 import type { Item } from '@/api/types';
 import { Icon, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-import { FlightStatusText } from '@/screens/flights/FlightStatusText';
-import { useCurrentFlight } from '@/screens/flights/useCurrentFlight';
-import { useUserState } from '@/store';
+import { useItemFlights, useUserState } from '@/store';
 import { spacing, type ColorName } from '@/theme';
+import { selectNearestFlight } from '@/utils/flightSchedule';
+
+import { FlightStatusText } from './FlightStatusText';
 
 /** The item's last scan, then its flight or whether that scan has a location. */
 export function ItemFacts({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const { formatAge } = useDateFormatter();
-  const flight = useCurrentFlight(item.id);
+  const { now, formatAge } = useDateFormatter();
+  const flight = selectNearestFlight(useItemFlights(item.id), now);
   const isLastScanLocated = useUserState(({ view }) =>
     Boolean(view.scans.scans.find((scan) => scan.itemId === item.id)?.locatedAt),
   );

@@ -13,7 +13,7 @@ import { useUserState } from '@/store';
 import { spacing } from '@/theme';
 
 import { FlightPass } from './FlightPass';
-import { FlightStamp } from './FlightStamp';
+import { FlightTimestamp } from './FlightTimestamp';
 
 const MAX_LISTED_ITEM_COUNT = 4;
 
@@ -54,7 +54,7 @@ export const FlightCard = memo(function FlightCard({
           </View>
           <Icon icon={ChevronRight} size={18} color="mutedText" />
         </View>
-        <FlightStamp flight={flight} />
+        <FlightTimestamp flight={flight} />
       </FlightPass>
     </Touchable>
   );

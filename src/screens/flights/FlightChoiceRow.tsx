@@ -1,10 +1,10 @@
 import Plane from 'lucide-react-native/icons/plane';
 
 import { IconTile, Row } from '@/components/ui';
+import { useFlightSummary } from '@/hooks/useFlightSummary';
+import type { FlightDetails } from '@/utils/flightSchedule';
 
-import type { FlightDetails } from './flightSchedule';
 import { SelectionMark } from './SelectionMark';
-import { useFlightSummary } from './useFlightSummary';
 
 interface FlightChoiceRowProps {
   flight: FlightDetails;

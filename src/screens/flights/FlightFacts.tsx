@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { createThemedStyles, radii, spacing } from '@/theme';
-
-import { getArrival, getDeparture, type FlightDetails } from './flightSchedule';
-import { formatDuration } from './flightStatus';
+import { getArrival, getDeparture, type FlightDetails } from '@/utils/flightSchedule';
+import { formatDuration } from '@/utils/flightStatus';
 
 const UNKNOWN_VALUE = '–';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FlightStatusBadge } from '@/components/shared/FlightStatusBadge';
 import { Card, Gradient, Perforation, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { gradients, radii, spacing } from '@/theme';
 import { formatFlightNumber } from '@/utils/flightNumber';
+import type { FlightDetails } from '@/utils/flightSchedule';
 
 import { FlightFacts } from './FlightFacts';
 import { FlightRoute } from './FlightRoute';
-import type { FlightDetails } from './flightSchedule';
-import { FlightStatusBadge } from './FlightStatusBadge';
 
 interface FlightPassProps {
   flight: FlightDetails;

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useAirportTimeFormatter } from '@/hooks/useAirportTimeFormatter';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
-
-import { toAirportTime } from './airportTime';
-import { getDurationMinutes, type FlightDetails } from './flightSchedule';
-import { formatDuration } from './flightStatus';
-import { useAirportTimeFormatter } from './useAirportTimeFormatter';
+import { toAirportTime } from '@/utils/airportTime';
+import { getDurationMinutes, type FlightDetails } from '@/utils/flightSchedule';
+import { formatDuration } from '@/utils/flightStatus';
 
 interface FlightRouteProps {
   flight: FlightDetails;

@@ -9,15 +9,15 @@ import { StackHeader } from '@/components/shared/StackHeader';
 import { SyncNotices } from '@/components/shared/SyncNotices';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
 import { Button } from '@/components/ui';
+import { useFlightRefresh } from '@/hooks/useFlightRefresh';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useFlight } from '@/store';
 import { formatFlightNumber } from '@/utils/flightNumber';
 
 import { FlightPass } from './FlightPass';
-import { FlightStamp } from './FlightStamp';
+import { FlightTimestamp } from './FlightTimestamp';
 import { ItemChecklist } from './ItemChecklist';
-import { useFlightRefresh } from './useFlightRefresh';
 import { useSetFlightLink } from './useSetFlightLink';
 
 export function FlightScreen({ navigation, route }: RootScreenProps<'Flight'>) {
@@ -59,7 +59,7 @@ export function FlightScreen({ navigation, route }: RootScreenProps<'Flight'>) {
     <Screen header={header} refreshControl={<SyncRefreshControl task={refreshFlights} />}>
       <SyncNotices operationKey={`flights/${flightId}`} />
       <FlightPass flight={flight}>
-        <FlightStamp flight={flight} />
+        <FlightTimestamp flight={flight} />
       </FlightPass>
       <ItemChecklist
         selectedIds={flight.itemIds}

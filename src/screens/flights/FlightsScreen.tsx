@@ -12,13 +12,13 @@ import { SyncNotices } from '@/components/shared/SyncNotices';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { Section } from '@/components/ui';
+import { useFlightRefresh } from '@/hooks/useFlightRefresh';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useFlights } from '@/store';
 import { spacing } from '@/theme';
+import { groupFlights } from '@/utils/flightSchedule';
 
 import { FlightCard } from './FlightCard';
-import { groupFlights } from './flightSchedule';
-import { useFlightRefresh } from './useFlightRefresh';
 
 export function FlightsScreen() {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import { Button, Row, Section } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useFlights, useItem } from '@/store';
+import { groupFlights } from '@/utils/flightSchedule';
 
 import { FlightChoiceRow } from './FlightChoiceRow';
-import { groupFlights } from './flightSchedule';
 import { useSetFlightLink } from './useSetFlightLink';
 
 /** Which of the account's flights one item travels on. Each tap is saved at once. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Section } from '@/components/ui';
-import { LinkedFlightRow } from '@/screens/flights/LinkedFlightRow';
 import { useItemFlights } from '@/store';
+
+import { LinkedFlightRow } from './LinkedFlightRow';
 
 export function FlightsSection({ itemId }: { itemId: string }) {
   const { t } = useTranslation();

@@ -11,9 +11,10 @@ import type { Item } from '@/api/types';
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { Icon, Text, Touchable, type TouchableProps } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useAssignTracker } from '@/screens/tracker/useAssignTracker';
 import { useActions, useTracker } from '@/store';
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+import { useAssignTracker } from './useAssignTracker';
 
 /** The share of the window's width that a tile needs at the default text size. */
 const MIN_WIDTH_PER_TILE = 93;

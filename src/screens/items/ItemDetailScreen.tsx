@@ -4,18 +4,18 @@ import { ScrollView, View } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { ItemGate } from '@/components/shared/ItemGate';
-import { ItemScansSection } from '@/components/shared/ItemScansSection';
 import { useContentStyle } from '@/components/shared/Screen';
 import { SyncNotices } from '@/components/shared/SyncNotices';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
+import { useFlightRefresh } from '@/hooks/useFlightRefresh';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useFlightRefresh } from '@/screens/flights/useFlightRefresh';
 import { createThemedStyles } from '@/theme';
 
 import { FlightsSection } from './FlightsSection';
 import { ItemActions } from './ItemActions';
 import { ItemDetailHeader } from './ItemDetailHeader';
 import { ItemHero } from './ItemHero';
+import { ItemScansSection } from './ItemScansSection';
 import { LossSection } from './LossSection';
 import { StatusControls } from './StatusControls';
 import { MissingTagCard, TagSection } from './TagSection';

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { ItemGate } from '@/components/shared/ItemGate';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, IconTile, Row } from '@/components/ui';
-import type { TagChoice } from '@/screens/tags/tagChoice';
 import { spacing } from '@/theme';
+import type { TagChoice } from '@/utils/tagChoice';
 
 interface TagFieldProps {
   linkedTagCode: string | null | undefined;

@@ -7,12 +7,12 @@ import { Keyboard } from 'react-native';
 import { showToast } from '@/components/shared/toasts';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useRunAction } from '@/hooks/useRunAction';
+import { useTagPrompts, type NextTagStep } from '@/hooks/useTagPrompts';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
-import type { IdentifiedTag } from '@/screens/tags/tagChoice';
-import { useTagPrompts, type NextTagStep } from '@/screens/tags/useTagPrompts';
 import { useActions, useItem } from '@/store';
 import { playOutcomeHaptic } from '@/utils/haptics';
+import type { IdentifiedTag } from '@/utils/tagChoice';
 
 import {
   createItemSchema,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FailureNotice } from '@/components/shared/account/FailureNotice';
 import { ProfileFields } from '@/components/shared/account/ProfileFields';
 import { ScanNotificationsRow } from '@/components/shared/account/ScanNotificationsRow';
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { FailureNotice } from '@/components/shared/forms/FailureNotice';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { Button, Card, Illustration, SegmentedControl, Text } from '@/components/ui';
 import { useLanguageChoice } from '@/hooks/useLanguageChoice';

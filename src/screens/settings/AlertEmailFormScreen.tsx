@@ -2,7 +2,7 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useTranslation } from 'react-i18next';
 
 import { CodeRequestForm } from '@/components/shared/account/CodeRequestForm';
-import { FormIntroduction } from '@/components/shared/account/FormIntroduction';
+import { FormIntroduction } from '@/components/shared/forms/FormIntroduction';
 import { StackHeader } from '@/components/shared/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAccount, useActions } from '@/store';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/shared/account/ProfileFields';
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { SyncNotices } from '@/components/shared/SyncNotices';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { Card, FormTextField, IconTile, Row, RowGroup, Section, Text } from '@/components/ui';

@@ -1,8 +1,8 @@
+import { useTagPrompts } from '@/hooks/useTagPrompts';
 import type { RootScreenProps } from '@/navigation/routes';
+import type { IdentifiedTag } from '@/utils/tagChoice';
 
-import type { IdentifiedTag } from './tagChoice';
 import { TagEntry } from './TagEntry';
-import { useTagPrompts } from './useTagPrompts';
 
 /** Returns a tag to the item form, which links it when the item is saved. */
 export function ChooseTagScreen({ route, navigation }: RootScreenProps<'ChooseTag'>) {

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Text } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
-
-import type { ItemSummary } from './tagChoice';
+import type { ItemSummary } from '@/utils/tagChoice';
 
 /** Names the item that a tag is for. An item that has no name yet is called by its type. */
 export function ItemPill({ item }: { item: ItemSummary }) {

@@ -10,9 +10,9 @@ import { TagCodeBadge } from '@/components/shared/TagCodeBadge';
 import { Card, Gradient, Icon, Illustration, Perforation, Text, Touchable } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { gradients, radii, spacing } from '@/theme';
+import { formatShortAddress } from '@/utils/tagChoice';
 
 import { buildQrCodeSvg } from './qrCode';
-import { formatShortAddress } from './tagChoice';
 
 const MAX_QR_CODE_SIZE = 216;
 

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ItemGate } from '@/components/shared/ItemGate';
 import { showToast } from '@/components/shared/toasts';
+import { useTagPrompts } from '@/hooks/useTagPrompts';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions } from '@/store';
+import type { IdentifiedTag } from '@/utils/tagChoice';
 
-import type { IdentifiedTag } from './tagChoice';
 import { TagEntry } from './TagEntry';
-import { useTagPrompts } from './useTagPrompts';
 
 /** Links a tag to a saved item at once. */
 export function LinkTagScreen({ route, navigation }: RootScreenProps<'LinkTag'>) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -10,7 +9,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { SyncNotices } from '@/components/shared/SyncNotices';
-import type { RootStackParamList } from '@/navigation/routes';
+import type { RootNavigation } from '@/navigation/routes';
 import { useIsPending, useServiceInfo } from '@/store';
 import { buildTagUrl } from '@/utils/tagCode';
 
@@ -26,7 +25,7 @@ interface LinkedTagGateProps {
  */
 export function LinkedTagGate({ item, title, children }: LinkedTagGateProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<RootNavigation>();
   const serviceInfo = useServiceInfo();
   const operationKey = `items/${item.id}/tag`;
   const isLinkPending = useIsPending(operationKey);

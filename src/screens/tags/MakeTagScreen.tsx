@@ -12,12 +12,11 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { IconTile, Notice, Rings, Row, RowGroup } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTagPrompts } from '@/hooks/useTagPrompts';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useIsOffline } from '@/store';
 import { useTheme } from '@/theme';
 import { playOutcomeHaptic } from '@/utils/haptics';
-
-import { useTagPrompts } from './useTagPrompts';
 
 const PICTURE_HEIGHT_SHARE = 0.15;
 

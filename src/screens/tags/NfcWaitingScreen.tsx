@@ -4,10 +4,10 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { Button } from '@/components/ui';
 import { useAdapters } from '@/services/AdaptersContext';
+import type { ItemSummary } from '@/utils/tagChoice';
 
 import { ItemPill } from './ItemPill';
 import { NfcStatus } from './NfcStatus';
-import type { ItemSummary } from './tagChoice';
 
 /** Shown while a write or lock session waits for the sticker. Android has no system sheet. */
 export function NfcWaitingScreen({ item, title }: { item: ItemSummary; title: string }) {

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IssuedTagCode, Item } from '@/api/types';
 import { Card, IconTile, Rings, Section, StepList, Text } from '@/components/ui';
 import { spacing } from '@/theme';
+import { formatShortAddress } from '@/utils/tagChoice';
 
 import { ItemPill } from './ItemPill';
-import { formatShortAddress } from './tagChoice';
 
 const STEPS = ['prepare', 'hold', 'wait'] as const;
 /** Below this window height the picture would push the steps off the screen. */

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { Button } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { RootStackParamList } from '@/navigation/routes';
+import type { RootNavigation } from '@/navigation/routes';
 
 import { ItemPill } from './ItemPill';
 import { describeNfcFailure } from './nfcFailure';
@@ -28,7 +27,7 @@ interface StickerWriterProps {
 
 export function StickerWriter({ item, tag, shouldOverwrite }: StickerWriterProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<RootNavigation>();
   const getErrorMessage = useErrorMessage();
   const { state, writeSticker } = useStickerWriter(item, tag);
   const header = <StackHeader title={t('tags.sticker.title')} isModal />;

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { SubmitFooter } from '@/components/shared/account/SubmitFooter';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { FormTextField } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { spacing } from '@/theme';
+import type { IdentifiedTag, ItemSummary } from '@/utils/tagChoice';
 import { parseTagCode } from '@/utils/tagCode';
 
 import { ItemPill } from './ItemPill';
-import type { IdentifiedTag, ItemSummary } from './tagChoice';
 
 interface TagCodeFormProps {
   item: ItemSummary;

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, Row, RowGroup } from '@/components/ui';
+import type { IdentifiedTag, ItemSummary } from '@/utils/tagChoice';
 
-import type { IdentifiedTag, ItemSummary } from './tagChoice';
 import { TagCodeForm } from './TagCodeForm';
 import { TagScanner } from './TagScanner';
 

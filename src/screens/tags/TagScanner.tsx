@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { IdentifiedTag, ItemSummary } from '@/utils/tagChoice';
 
 import { ItemPill } from './ItemPill';
 import { describeNfcFailure } from './nfcFailure';
 import { NfcRetryButtons } from './NfcRetryButtons';
 import { NfcStatus, type NfcStatusProps } from './NfcStatus';
-import type { IdentifiedTag, ItemSummary } from './tagChoice';
 import { useTagReader } from './useTagReader';
 
 interface TagScannerProps {

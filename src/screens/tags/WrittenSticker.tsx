@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -13,7 +12,7 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { TagCodeBadge } from '@/components/shared/TagCodeBadge';
 import { Button, IconTile, Notice, Row, RowGroup } from '@/components/ui';
-import type { RootStackParamList } from '@/navigation/routes';
+import type { RootNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/services/AdaptersContext';
 import type { NfcLockResult } from '@/services/nfc/nfcService';
 import { useIsPending } from '@/store';
@@ -28,7 +27,7 @@ type LockState = 'unlocked' | 'locking' | Exclude<NfcLockResult['outcome'], 'can
 /** Confirms a written sticker, and offers to lock it or to add a printed label. */
 export function WrittenSticker({ item, tag }: { item: Item; tag: IssuedTagCode }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<RootNavigation>();
   const { nfc } = useAdapters();
   const { requestConfirmation } = useDialogs();
   const isLinkPending = useIsPending(`items/${item.id}/tag`);

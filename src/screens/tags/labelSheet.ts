@@ -4,9 +4,9 @@ import type { IssuedTagCode } from '@/api/types';
 import illustrationSources from '@/components/ui/illustrationSources.json';
 import { lightColors as colors } from '@/theme/colors';
 import { escapeHtml } from '@/utils/escapeHtml';
+import { formatShortAddress } from '@/utils/tagChoice';
 
 import { buildQrCodeSvg } from './qrCode';
-import { formatShortAddress } from './tagChoice';
 
 export const LABEL_STEPS = ['print', 'cut', 'attach'] as const;
 

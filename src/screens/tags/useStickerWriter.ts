@@ -5,9 +5,9 @@ import type { IssuedTagCode, Item } from '@/api/types';
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { useActions } from '@/store';
 import { playOutcomeHaptic } from '@/utils/haptics';
+import { formatShortAddress } from '@/utils/tagChoice';
 
 import type { NfcFailure } from './nfcFailure';
-import { formatShortAddress } from './tagChoice';
 import { useNfcService } from './useNfcService';
 
 type WriterState =

@@ -7,9 +7,9 @@ import { useAdapters } from '@/services/AdaptersContext';
 import type { NfcReadResult } from '@/services/nfc/nfcService';
 import { useServiceInfo } from '@/store';
 import { playOutcomeHaptic } from '@/utils/haptics';
+import { identifyTag, type IdentifiedTag } from '@/utils/tagChoice';
 
 import type { NfcFailure } from './nfcFailure';
-import { identifyTag, type IdentifiedTag } from './tagChoice';
 
 type ReaderState =
   | { step: 'reading' }

@@ -7,10 +7,9 @@ import type { Item, TrackerAssignment } from '@/api/types';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { SyncBadge } from '@/components/shared/SyncBadge';
 import { Button, Card, IconTile, Rings, Text } from '@/components/ui';
+import type { FindMy } from '@/hooks/useFindMy';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { createThemedStyles, spacing } from '@/theme';
-
-import type { FindMy } from './useFindMy';
 
 const MAX_RINGS_SIZE = 112;
 const LONG_NAME_LENGTH = 20;

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Button, Card, StepList } from '@/components/ui';
+import type { FindMy } from '@/hooks/useFindMy';
 import { spacing } from '@/theme';
 
 import { NoFindMyNotice } from './NoFindMyNotice';
-import type { FindMy } from './useFindMy';
 
 export function TrackerIntroduction({ findMy }: { findMy: FindMy }) {
   const { t } = useTranslation();

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { Icon, IconTile, Row, RowGroup, Section } from '@/components/ui';
+import type { FindMy } from '@/hooks/useFindMy';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions } from '@/store';
-
-import type { FindMy } from './useFindMy';
 
 export function TrackerOptions({ findMy }: { findMy: FindMy }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { SyncGate } from '@/components/shared/SyncGate';
 import { SyncNotices } from '@/components/shared/SyncNotices';
 import { SyncRefreshControl } from '@/components/shared/SyncRefreshControl';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { useFindMy } from '@/hooks/useFindMy';
 import { useItem, useTracker } from '@/store';
 
 import { AssignmentLog } from './AssignmentLog';
@@ -14,7 +15,6 @@ import { RenameReminder } from './RenameReminder';
 import { TrackerHero } from './TrackerHero';
 import { TrackerIntroduction } from './TrackerIntroduction';
 import { TrackerOptions } from './TrackerOptions';
-import { useFindMy } from './useFindMy';
 
 export function TrackerScreen() {
   const { t } = useTranslation();

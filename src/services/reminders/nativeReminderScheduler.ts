@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
-import { createMutex } from '@/store/concurrency';
+import { createMutex } from '@/utils/concurrency';
 
 import { subscribeToNotificationTaps } from '../push/notificationTaps';
 import type { Reminder, ReminderScheduler } from './reminderScheduler';

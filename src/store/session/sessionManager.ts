@@ -1,8 +1,8 @@
 import type { AppError } from '@/api/appError';
 import type { AuthSession } from '@/api/types';
+import { createMutex } from '@/utils/concurrency';
 
 import type { AppStateStore, SignOutReason } from '../appState';
-import { createMutex } from '../concurrency';
 import type { StoreEnvironment } from '../environment';
 import { createUserStorage, type UserStorage } from '../storage/userStorage';
 import { createSessionTokens } from './sessionTokens';

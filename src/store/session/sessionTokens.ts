@@ -1,9 +1,9 @@
 import { isTransientError, toAppError } from '@/api/appError';
 import { signOut } from '@/api/auth';
 import { createApiClient } from '@/api/client';
+import { coalesceCalls, createMutex } from '@/utils/concurrency';
 
 import { getBackoffDelayMs } from '../backoff';
-import { coalesceCalls, createMutex } from '../concurrency';
 import type { StoreEnvironment } from '../environment';
 import { readValue, writeValue } from '../storage/versionedValue';
 

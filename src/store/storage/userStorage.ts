@@ -1,6 +1,6 @@
 import type { User } from '@/api/types';
+import { createMutex } from '@/utils/concurrency';
 
-import { createMutex } from '../concurrency';
 import type { KeyValueStorage } from '../environment';
 import type { QueueEntry } from '../queue/queueEntry';
 import { COLLECTIONS, createEmptyUserData, type UserData } from '../userData';

@@ -1,8 +1,8 @@
 import { AppError } from '@/api/appError';
 import type { ApiClient } from '@/api/client';
 import { downloadPhoto } from '@/api/photos';
+import { coalesceCalls } from '@/utils/concurrency';
 
-import { coalesceCalls } from '../concurrency';
 import type { StoreEnvironment } from '../environment';
 import { isOffline, type UserState, type UserStore } from '../userStore';
 

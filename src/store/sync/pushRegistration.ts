@@ -2,8 +2,7 @@ import { deletePushToken, savePushToken } from '@/api/account';
 import type { ApiClient } from '@/api/client';
 import type { PushDevice, PushToken } from '@/services/push/pushDevice';
 import { createPushGateway } from '@/services/push/pushGateway';
-
-import { coalesceCalls } from '../concurrency';
+import { coalesceCalls } from '@/utils/concurrency';
 
 /** Keeps the server's push token for this session equal to the device's. */
 export function createPushRegistration(device: PushDevice, api: ApiClient, signal: AbortSignal) {

@@ -1,8 +1,8 @@
 import { getErrorCode, type AppErrorCode } from '@/api/appError';
 import type { ApiClient } from '@/api/client';
+import { coalesceCalls } from '@/utils/concurrency';
 
 import { getBackoffDelayMs } from '../backoff';
-import { coalesceCalls } from '../concurrency';
 import { COLLECTIONS, type Collection } from '../userData';
 import type { UserStore } from '../userStore';
 import { collectionFetchers } from './collectionFetchers';

@@ -6,9 +6,9 @@ import { FormTextField } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { createFieldSchemas } from '@/utils/accountSchemas';
 
+import { inputProps } from '../forms/inputProps';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { Screen } from '../Screen';
-import { inputProps } from './inputProps';
-import { SubmitFooter } from './SubmitFooter';
 
 interface CodeRequestFormProps {
   header: ReactNode;

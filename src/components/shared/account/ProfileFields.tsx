@@ -8,7 +8,7 @@ import { Card, Divider, FormTextField, IconTile, Section, SwitchRow, Text } from
 import type { ProfileForm } from '@/hooks/useProfileForm';
 import { spacing } from '@/theme';
 
-import { inputProps } from './inputProps';
+import { inputProps } from '../forms/inputProps';
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
   const { t } = useTranslation();

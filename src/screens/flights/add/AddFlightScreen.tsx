@@ -15,7 +15,7 @@ import { useIsOffline, useServiceInfo } from '@/store';
 import { toCalendarDate } from '@/utils/calendarDate';
 
 import { ItemChecklist } from '../ItemChecklist';
-import { buildManualLeg, createFlightSearchSchema, createManualLegSchema } from './flightForms';
+import { buildManualLeg, createFlightSearchSchema, createManualLegSchema } from './flightSchemas';
 import { FlightSearchFields } from './FlightSearchFields';
 import { LookupFailure } from './LookupFailure';
 import { LookupResult } from './LookupResult';

@@ -4,13 +4,13 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateField } from '@/components/shared/DateField';
+import { DateField } from '@/components/shared/forms/DateField';
 import { Chip, FormTextField } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { spacing } from '@/theme';
 import { toCalendarDate } from '@/utils/calendarDate';
 
-import type { FlightSearch } from './flightForms';
+import type { FlightSearch } from './flightSchemas';
 
 // Yesterday is for a bag that did not arrive.
 const SUGGESTED_DAY_OFFSETS = [-1, 0, 1];

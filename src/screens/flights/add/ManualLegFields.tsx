@@ -2,11 +2,11 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateField } from '@/components/shared/DateField';
+import { DateField } from '@/components/shared/forms/DateField';
 import { FormTextField } from '@/components/ui';
 import { spacing } from '@/theme';
 
-import type { ManualLegValues } from './flightForms';
+import type { ManualLegValues } from './flightSchemas';
 
 const AIRPORT_INPUT_PROPS = {
   autoCapitalize: 'characters',

@@ -4,7 +4,7 @@ import { getErrorCode, type AppErrorCode } from '@/api/appError';
 import type { FlightLeg, FlightLookup } from '@/api/types';
 import { useActions } from '@/store';
 
-import type { FlightSearch } from './flightForms';
+import type { FlightSearch } from './flightSchemas';
 
 export interface FoundFlight extends FlightSearch, FlightLookup {
   status: 'found';

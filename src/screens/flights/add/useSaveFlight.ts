@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NewFlight } from '@/api/types';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions, useFlights } from '@/store';
-
-import { findSameFlight } from '../flightSchedule';
+import { findSameFlight } from '@/utils/flightSchedule';
 
 /** Returns a function that adds a flight, or only links the items when it is already listed. */
 export function useSaveFlight() {

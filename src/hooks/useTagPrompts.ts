@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import type { RootStackParamList } from '@/navigation/routes';
 import { useItems } from '@/store';
-
-import type { IdentifiedTag } from './tagChoice';
+import type { IdentifiedTag } from '@/utils/tagChoice';
 
 /** The arguments of a navigation to the screen that completes an item's tag. */
 export type NextTagStep =

@@ -7,15 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Flight } from '@/api/types';
 import { SyncBadge } from '@/components/shared/SyncBadge';
 import { Icon, Text } from '@/components/ui';
+import { FLIGHT_REFRESH_INTERVAL_MS } from '@/hooks/useFlightRefresh';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useIsOffline } from '@/store';
 import { spacing } from '@/theme';
-
-import { isRefreshable } from './flightSchedule';
-import { FLIGHT_REFRESH_INTERVAL_MS } from './useFlightRefresh';
+import { isRefreshable } from '@/utils/flightSchedule';
 
 /** How old the flight's data is. It is highlighted when a refresh is due and has not happened. */
-export function FlightStamp({ flight }: { flight: Flight }) {
+export function FlightTimestamp({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
   const { now, formatStamp } = useDateFormatter();
   const isOffline = useIsOffline();

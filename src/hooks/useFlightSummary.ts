@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatFlightNumber } from '@/utils/flightNumber';
+import { getDeparture, type FlightDetails } from '@/utils/flightSchedule';
 
-import { getDeparture, type FlightDetails } from './flightSchedule';
 import { useAirportTimeFormatter } from './useAirportTimeFormatter';
 
 /** "AF 1025 · LIS to CDG" and "Sun 10 Jan, 16:05", for a row. */

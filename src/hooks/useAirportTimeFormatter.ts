@@ -1,6 +1,5 @@
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-
-import { toAirportTime } from './airportTime';
+import { toAirportTime } from '@/utils/airportTime';
 
 /** A day without a clock change, so that every time of day exists in the device's zone. */
 const REFERENCE_DATE = '2001-01-01';

@@ -19,7 +19,7 @@ const STEPS = [
 /** Below this window height the steps would push the button off the screen. */
 const MIN_HEIGHT_FOR_STEPS = 740;
 
-export function FirstItemInvitation({ onAddItem }: { onAddItem: () => void }) {
+export function DashboardEmptyState({ onAddItem }: { onAddItem: () => void }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const ringSize = Math.min(280, height * 0.3);

@@ -3,11 +3,10 @@ import Plane from 'lucide-react-native/icons/plane';
 import { StyleSheet, View } from 'react-native';
 
 import type { Flight } from '@/api/types';
+import { FlightStatusBadge } from '@/components/shared/FlightStatusBadge';
 import { IconTile, Text, Touchable } from '@/components/ui';
+import { useFlightSummary } from '@/hooks/useFlightSummary';
 import { spacing } from '@/theme';
-
-import { FlightStatusBadge } from './FlightStatusBadge';
-import { useFlightSummary } from './useFlightSummary';
 
 /** A row that opens the flight. The badge moves below the text when the row is narrow. */
 export function LinkedFlightRow({ flight }: { flight: Flight }) {

@@ -6,8 +6,7 @@ import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { tones } from '@/theme';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { formatFlightNumber } from '@/utils/flightNumber';
-
-import { describeFlightStatus } from './flightStatus';
+import { describeFlightStatus } from '@/utils/flightStatus';
 
 /** "AF 1234 · Delayed 25 min" with the disruption emphasised, or "AF 1025 · Landed · Yesterday". */
 export function FlightStatusText({ flight }: { flight: Flight }) {

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useRunAction } from '@/hooks/useRunAction';
 import { useAdapters } from '@/services/AdaptersContext';
+
+import { useRunAction } from './useRunAction';
 
 /** `hasFindMy` is null until the system has answered. */
 export function useFindMy() {

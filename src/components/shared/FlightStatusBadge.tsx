@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-
-import type { FlightDetails } from './flightSchedule';
-import { describeFlightStatus } from './flightStatus';
+import type { FlightDetails } from '@/utils/flightSchedule';
+import { describeFlightStatus } from '@/utils/flightStatus';
 
 export function FlightStatusBadge({ flight }: { flight: FlightDetails }) {
   const { t } = useTranslation();

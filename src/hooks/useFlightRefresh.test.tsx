@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildFlight } from '../../../test/builders';
-import { renderScreen } from '../../../test/renderScreen';
-import { advanceClock, installFakeClock, startSignedInApp } from '../../../test/testApp';
+import { buildFlight } from '../../test/builders';
+import { renderScreen } from '../../test/renderScreen';
+import { advanceClock, installFakeClock, startSignedInApp } from '../../test/testApp';
 import { useFlightRefresh } from './useFlightRefresh';
 
 jest.mock('@react-navigation/native', () => ({

@@ -4,8 +4,7 @@ import { AppState } from 'react-native';
 
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useActions, useUserState } from '@/store';
-
-import { isRefreshable } from './flightSchedule';
+import { isRefreshable } from '@/utils/flightSchedule';
 
 export const FLIGHT_REFRESH_INTERVAL_MS = 15 * 60_000;
 

@@ -1,20 +1,19 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item, Scan } from '@/api/types';
+import { LoadingState } from '@/components/shared/LoadingState';
+import { ScanMiniMap } from '@/components/shared/ScanMiniMap';
+import { UnreadBadge } from '@/components/shared/UnreadBadge';
 import { Card, Divider, IconTile, Notice, Row, Section } from '@/components/ui';
 import { useOpenScan } from '@/hooks/useOpenScan';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useIsOffline, useScanQuery } from '@/store';
 import { isLocated } from '@/utils/scanLocation';
-
-import { LoadingState } from './LoadingState';
-import { ScanMiniMap } from './ScanMiniMap';
-import { UnreadBadge } from './UnreadBadge';
 
 const RECENT_SCAN_COUNT = 3;
 const RECENT_POSITION_COUNT = 5;

@@ -1,5 +1,6 @@
 import type { Item } from '@/api/types';
-import { parseTagUrl } from '@/utils/tagCode';
+
+import { parseTagUrl } from './tagCode';
 
 /** What the tag screens show of an item, which may not be saved yet. */
 export type ItemSummary = Pick<Item, 'name' | 'type' | 'colour' | 'photoId'>;
