@@ -30,7 +30,6 @@ function runSession<Result>(
 }
 
 export const nfcStandIn: NfcService = {
-  getAvailability: async () => useDeviceStore.getState().nfc,
   openSettings: async () => recordSystemEvent({ type: 'openNfcSettings' }),
   readUrl: () =>
     runSession(({ url, isReadOnly }) =>

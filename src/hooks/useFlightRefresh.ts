@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useActions, useUserState } from '@/store';
 import { isRefreshable } from '@/utils/flightSchedule';
+import { subscribeToForeground } from '@/utils/foreground';
 
 export const FLIGHT_REFRESH_INTERVAL_MS = 15 * 60_000;
 
@@ -31,10 +32,10 @@ export function useFlightRefresh(): () => Promise<void> {
     const refreshIfVisible = () => AppState.currentState === 'active' && refresh();
     void refresh();
     const intervalId = setInterval(refreshIfVisible, FLIGHT_REFRESH_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', refreshIfVisible);
+    const unsubscribe = subscribeToForeground(refresh);
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribe();
     };
   }, [isFocused, refresh]);
 

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 
 import type { Adapters, AppConfiguration } from '@/services/adapters';
+import { subscribeToForeground } from '@/utils/foreground';
 
 import type { StoreEnvironment } from './environment';
 
@@ -17,11 +17,6 @@ export function createDeviceEnvironment(
     createId: randomUUID,
     fetch: (request) => fetch(request),
     openSocket: (url) => new WebSocket(url),
-    onForeground(handler) {
-      const subscription = AppState.addEventListener('change', (status) => {
-        if (status === 'active') handler();
-      });
-      return () => subscription.remove();
-    },
+    onForeground: subscribeToForeground,
   };
 }

@@ -1,4 +1,3 @@
-export type { Appearance } from './appState';
 export { createAppStore } from './appStore';
 export { createDeviceEnvironment } from './deviceEnvironment';
 export * from './hooks/appHooks';

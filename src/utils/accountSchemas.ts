@@ -4,26 +4,10 @@ import { z } from 'zod';
 import { countCharacters } from './countCharacters';
 import { parseEmail } from './email';
 import { parsePhone } from './phone';
-import { createTextSchema } from './textSchema';
+import { createOptionalSchema, createParsedSchema, createTextSchema } from './textSchema';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 const MAX_DISPLAY_NAME_LENGTH = 60;
-
-/** Yields the result of `parseInput`, or fails with `message` when that result is null. */
-function createParsedSchema(parseInput: (input: string) => string | null, message: string) {
-  return z
-    .string()
-    .transform(parseInput)
-    .pipe(z.string({ error: message }));
-}
-
-/** Yields null for a blank input, and validates any other input with `schema`. */
-function createOptionalSchema(schema: z.ZodType<string, string>) {
-  return z
-    .string()
-    .transform((input) => input.trim() || null)
-    .pipe(schema.nullable());
-}
 
 /** Accepts the spaces and dashes that come with a code copied from an email. */
 function parseVerificationCode(input: string): string | null {
@@ -82,5 +66,4 @@ export function createProfileSchema(t: TFunction, regionCode: string | null | un
     });
 }
 
-export type ProfileInput = z.input<ReturnType<typeof createProfileSchema>>;
 export type Profile = z.output<ReturnType<typeof createProfileSchema>>;

@@ -28,7 +28,7 @@ test('a serial number over 40 characters is refused with the limit', async ({
   await page.getByRole('textbox', { name: 'Serial number' }).fill('7'.repeat(41));
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('alert')).toContainText('at most 40 characters');
+  await expect(page.getByRole('alert')).toContainText('40 characters at most');
 });
 
 test("registering from an item's screen also assigns the tracker to it", async ({

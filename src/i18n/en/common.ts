@@ -19,6 +19,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   loadFailed: 'We couldn’t load this',
+  tooLong: 'Use {{limit}} characters at most. You have {{characterCount}}.',
   tagline: 'Tag it. See it again.',
   tabs: {
     home: 'Home',

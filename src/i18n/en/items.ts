@@ -12,7 +12,6 @@ export const items = {
     save: 'Save item',
     saveAndMakeTag: 'Save and make the tag',
   },
-  tooLong: 'Use {{limit}} characters at most. You have {{characterCount}}.',
   photo: {
     label: 'Photo',
     add: 'Add photo',

@@ -47,7 +47,6 @@ export const tracker = {
     serial: 'Serial number',
     serialHint: 'It is on the tracker, on its box and in Find My.',
     missingSerial: 'Enter the serial number.',
-    longSerial: 'Use at most {{limit}} characters.',
     willAssign: 'The tracker will be on this item.',
     privacy: 'Its location stays in Find My, encrypted end to end. Revoir never receives it.',
     saved: 'Tracker saved',

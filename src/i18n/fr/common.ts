@@ -22,6 +22,7 @@ export const common: Translation<typeof english> = {
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
   loadFailed: 'Chargement impossible',
+  tooLong: '{{limit}} caractères au maximum. Vous en avez saisi {{characterCount}}.',
   tagline: 'Étiquetez-le. Revoyez-le.',
   tabs: {
     home: 'Accueil',

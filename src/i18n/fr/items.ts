@@ -15,7 +15,6 @@ export const items: Translation<typeof english> = {
     save: 'Enregistrer l’objet',
     saveAndMakeTag: 'Enregistrer et créer l’étiquette',
   },
-  tooLong: '{{limit}} caractères au maximum. Vous en avez saisi {{characterCount}}.',
   photo: {
     label: 'Photo',
     add: 'Ajouter une photo',

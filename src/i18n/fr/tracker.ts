@@ -50,7 +50,6 @@ export const tracker: Translation<typeof english> = {
     serial: 'Numéro de série',
     serialHint: 'Il figure sur le traceur ou sa boîte, et dans Localiser.',
     missingSerial: 'Saisissez le numéro de série.',
-    longSerial: 'Utilisez au plus {{limit}} caractères.',
     willAssign: 'Le traceur sera placé sur cet objet.',
     privacy:
       'Sa position reste dans Localiser, chiffrée de bout en bout. Revoir ne la reçoit jamais.',

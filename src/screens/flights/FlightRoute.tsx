@@ -2,11 +2,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useAirportTimeFormatter } from '@/hooks/useAirportTimeFormatter';
-import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 import { toAirportTime } from '@/utils/airportTime';
 import { getDurationMinutes, type FlightDetails } from '@/utils/flightSchedule';
 import { formatDuration } from '@/utils/flightStatus';
@@ -19,7 +19,6 @@ interface FlightRouteProps {
 /** The two airports, with their local times. */
 export function FlightRoute({ flight, isCompact }: FlightRouteProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const durationMinutes = getDurationMinutes(flight);
   const codeVariant = isCompact ? 'heading' : 'display';
   const timeProps = { flightDate: flight.date, isCompact };
@@ -65,7 +64,6 @@ export function FlightRoute({ flight, isCompact }: FlightRouteProps) {
 
 function RouteLine({ isMuted }: { isMuted: boolean }) {
   const { colors } = useTheme();
-  const styles = useStyles();
   const color = isMuted ? colors.mutedText : colors.accent;
   const dot = <View style={[styles.dot, { backgroundColor: color }]} />;
   const line = (
@@ -103,7 +101,6 @@ function EndpointTime({
   isArrival = false,
 }: EndpointTimeProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const formatAirportTime = useAirportTimeFormatter();
   const expectedTime = formatAirportTime(estimated ?? scheduled, timeZone);
   const scheduledTime = formatAirportTime(scheduled, timeZone);
@@ -135,7 +132,7 @@ function EndpointTime({
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   route: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.l },
   city: { flex: 1 },
@@ -155,4 +152,4 @@ const useStyles = createThemedStyles(() => ({
   arrivalEndpoint: { flexDirection: 'row-reverse' },
   expectedTime: { flexDirection: 'row', gap: spacing.xxs },
   replacedTime: { textDecorationLine: 'line-through' },
-}));
+});

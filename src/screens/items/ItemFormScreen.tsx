@@ -3,6 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
 import { ItemGate } from '@/components/shared/ItemGate';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -89,9 +90,7 @@ function ItemForm(props: RootScreenProps<'ItemForm'>) {
               label={t('items.form.receiptNumber')}
               placeholder={t('common.optional')}
               icon={ReceiptText}
-              autoCapitalize="characters"
-              autoComplete="off"
-              autoCorrect={false}
+              {...identifierInputProps}
               keyboardType="ascii-capable"
               returnKeyType="done"
             />

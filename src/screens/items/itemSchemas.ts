@@ -3,7 +3,12 @@ import { z } from 'zod';
 
 import type { Item, ItemColour, ItemType } from '@/api/types';
 import { parseReceiptNumber } from '@/utils/receiptNumber';
-import { createOptionalTextSchema, createTextSchema } from '@/utils/textSchema';
+import {
+  createOptionalSchema,
+  createOptionalTextSchema,
+  createParsedSchema,
+  createTextSchema,
+} from '@/utils/textSchema';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_LOCATION_LENGTH = 120;
@@ -18,11 +23,9 @@ export function createItemSchema(t: TFunction) {
     name: createTextSchema(t, MAX_NAME_LENGTH).min(1, t('items.form.nameRequired')),
     colour: z.custom<ItemColour | null>(),
     photo: z.string().nullable(),
-    receiptNumber: z
-      .string()
-      .trim()
-      .refine((text) => !text || parseReceiptNumber(text), t('items.form.receiptNumberInvalid'))
-      .transform(parseReceiptNumber),
+    receiptNumber: createOptionalSchema(
+      createParsedSchema(parseReceiptNumber, t('items.form.receiptNumberInvalid')),
+    ),
   });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
 import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -12,6 +13,7 @@ import { useActionForm } from '@/hooks/useActionForm';
 import { spacing } from '@/theme';
 import type { IdentifiedTag, ItemSummary } from '@/utils/tagChoice';
 import { parseTagCode } from '@/utils/tagCode';
+import { createParsedSchema } from '@/utils/textSchema';
 
 import { ItemPill } from './ItemPill';
 
@@ -25,10 +27,7 @@ interface TagCodeFormProps {
 export function TagCodeForm({ item, onSubmit, children }: TagCodeFormProps) {
   const { t } = useTranslation();
   const schema = z.object({
-    tagCode: z
-      .string()
-      .transform(parseTagCode)
-      .pipe(z.string(t('tags.code.invalid'))),
+    tagCode: createParsedSchema(parseTagCode, t('tags.code.invalid')),
   });
   const form = useActionForm({
     schema,
@@ -52,9 +51,7 @@ export function TagCodeForm({ item, onSubmit, children }: TagCodeFormProps) {
           icon={Tag}
           placeholder="AAA-XXXX"
           autoFocus
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
+          {...identifierInputProps}
           keyboardType="ascii-capable"
           {...form.submitKeyProps}
         />

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '@/services/AdaptersContext';
 import type { NfcReadResult } from '@/services/nfc/nfcService';
 import { useServiceInfo } from '@/store';
+import { subscribeToForeground } from '@/utils/foreground';
 import { playOutcomeHaptic } from '@/utils/haptics';
 import { identifyTag, type IdentifiedTag } from '@/utils/tagChoice';
 
@@ -61,10 +61,7 @@ export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
   useEffect(() => {
     if (!isNfcDisabled) return;
     // The user may be returning from the system's NFC switch.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') setState({ step: 'reading' });
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => setState({ step: 'reading' }));
   }, [isNfcDisabled]);
 
   return { state, readTag: () => setState({ step: 'reading' }) };

@@ -1,34 +1,28 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import Hash from 'lucide-react-native/icons/hash';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { Button, FormTextField, Notice, Row, RowGroup } from '@/components/ui';
-import { useRunAction } from '@/hooks/useRunAction';
+import { showToast } from '@/components/shared/toasts';
+import { FormTextField, Notice, Row, RowGroup } from '@/components/ui';
+import { useActionForm } from '@/hooks/useActionForm';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useItem, useTracker } from '@/store';
-import { countCharacters } from '@/utils/countCharacters';
+import { createTextSchema } from '@/utils/textSchema';
 
 const MAX_SERIAL_LENGTH = 40;
 
 function createTrackerSchema(t: TFunction) {
   return z.object({
-    serial: z
-      .string()
-      .trim()
-      .min(1, t('tracker.form.missingSerial'))
-      .refine(
-        (serial) => countCharacters(serial) <= MAX_SERIAL_LENGTH,
-        t('tracker.form.longSerial', { limit: MAX_SERIAL_LENGTH }),
-      ),
+    serial: createTextSchema(t, MAX_SERIAL_LENGTH).min(1, t('tracker.form.missingSerial')),
   });
 }
 
@@ -36,51 +30,38 @@ function createTrackerSchema(t: TFunction) {
 export function TrackerFormScreen({ navigation, route }: RootScreenProps<'TrackerForm'>) {
   const { t } = useTranslation();
   const { saveTracker, assignTracker } = useActions();
-  const runAction = useRunAction();
   const item = useItem(route.params?.itemId);
   const [initialSerial] = useState(useTracker().tracker?.serial);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createTrackerSchema(t)),
+  const form = useActionForm({
+    schema: createTrackerSchema(t),
     defaultValues: { serial: initialSerial ?? '' },
+    async onSubmit({ serial }) {
+      await saveTracker(serial);
+      if (item) await assignTracker(item.id);
+      showToast('success', t('tracker.form.saved'));
+      disablePrompt();
+      navigation.goBack();
+    },
   });
-  const disablePrompt = useUnsavedChangesPrompt(formState.isDirty);
-
-  async function saveAndAssign(serial: string) {
-    await saveTracker(serial);
-    if (item) await assignTracker(item.id);
-  }
-
-  const submitForm = handleSubmit(async ({ serial }) => {
-    if (!(await runAction(saveAndAssign(serial), t('tracker.form.saved')))) return;
-    disablePrompt();
-    navigation.goBack();
-  });
+  const disablePrompt = useUnsavedChangesPrompt(form.isDirty);
 
   return (
     <Screen
       header={
         <StackHeader title={t(initialSerial ? 'tracker.editSerial' : 'tracker.register')} isModal />
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={formState.isSubmitting}
-          onPress={() => submitForm()}
-        />
-      }
+      footer={<SubmitFooter form={form} label={t('common.save')} />}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="serial"
         label={t('tracker.form.serial')}
         hint={t('tracker.form.serialHint')}
         icon={Hash}
         autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...identifierInputProps}
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={form.submitForm}
       />
       {item && (
         <RowGroup>

@@ -12,7 +12,7 @@ import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { createThemedStyles, spacing } from '@/theme';
 
 const MAX_RINGS_SIZE = 112;
-const LONG_NAME_LENGTH = 20;
+const MAX_LARGE_NAME_LENGTH = 20;
 
 interface TrackerHeroProps {
   item?: Item;
@@ -42,7 +42,7 @@ export function TrackerHero({ item, assignment, findMy }: TrackerHeroProps) {
           {item && <Text color="secondaryText">{t('tracker.assignedTo')}</Text>}
           <Text
             role="heading"
-            variant={title.length > LONG_NAME_LENGTH ? 'cardTitle' : 'heading'}
+            variant={title.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'heading'}
             style={styles.title}
           >
             {title}

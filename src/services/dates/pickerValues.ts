@@ -1,17 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { toCalendarDate } from '@/utils/calendarDate';
+import { DATE_WITHOUT_CLOCK_CHANGE, toCalendarDate } from '@/utils/calendarDate';
 
 import type { DateTimePickerProps } from './dateTimePicker';
-
-/** A day without a daylight saving change, on which every wall-clock time exists. */
-const TIME_REFERENCE_DATE = '2001-01-15';
 
 /** `Date` reads a date with a time as local time, but a date alone as UTC. */
 const toLocalDate = (date: string, time: string) => new Date(`${date}T${time}`);
 
 export function toPickerOptions({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) {
-  if (mode === 'time') return { mode, value: toLocalDate(TIME_REFERENCE_DATE, value) };
+  if (mode === 'time') return { mode, value: toLocalDate(DATE_WITHOUT_CLOCK_CHANGE, value) };
   return {
     mode,
     value: toLocalDate(value, '12:00'),

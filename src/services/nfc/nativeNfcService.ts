@@ -1,11 +1,6 @@
 import NfcManager, { Ndef, NdefStatus, NfcError, NfcTech } from 'react-native-nfc-manager';
 
-import {
-  cancelNfcSession,
-  getNfcAvailability,
-  runNfcSession,
-  type TagTechnology,
-} from './nativeNfcSession';
+import { cancelNfcSession, runNfcSession, type TagTechnology } from './nativeNfcSession';
 import type { NfcLockResult, NfcReadResult, NfcService, NfcWriteResult } from './nfcService';
 
 /** Reads from the tag itself: on Android, `getTag` returns the content cached at discovery. */
@@ -74,7 +69,6 @@ async function lockTag(technology: TagTechnology, expectedUrl: string): Promise<
 }
 
 export const nativeNfcService: NfcService = {
-  getAvailability: getNfcAvailability,
   async openSettings() {
     await NfcManager.goToNfcSetting();
   },

@@ -19,7 +19,7 @@ let startPromise: Promise<void> | undefined;
 let previousSessionEnd: Promise<unknown> = Promise.resolve();
 let currentSession: AbortController | undefined;
 
-export async function getNfcAvailability(): Promise<NfcAvailability> {
+async function getNfcAvailability(): Promise<NfcAvailability> {
   if (!(await NfcManager.isSupported())) return 'unsupported';
   return (await NfcManager.isEnabled()) ? 'available' : 'disabled';
 }

@@ -28,7 +28,6 @@ export interface NfcSessionOptions {
 
 /** Each operation is one session with one tag. Failures are outcomes; nothing rejects. */
 export interface NfcService {
-  getAvailability(): Promise<NfcAvailability>;
   /** Opens the system's NFC switch. Only Android can report `disabled`. */
   openSettings(): Promise<void>;
   /** Reads the tag's first URL record. */

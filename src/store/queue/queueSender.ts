@@ -63,11 +63,14 @@ export function createQueueSender(
   function scheduleRetry({ id }: QueueEntry, { retryAfterMs = 0 }: AppError) {
     const failureCount = (failureCounts.get(id) ?? 0) + 1;
     failureCounts.set(id, failureCount);
-    const retry = () => {
+    const retryEntry = () => {
       retryTimers.delete(id);
       sendReadyEntries();
     };
-    retryTimers.set(id, setTimeout(retry, Math.max(retryAfterMs, getBackoffDelayMs(failureCount))));
+    retryTimers.set(
+      id,
+      setTimeout(retryEntry, Math.max(retryAfterMs, getBackoffDelayMs(failureCount))),
+    );
   }
 
   function clearRetryTimers() {

@@ -7,6 +7,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { PASSWORD_LENGTH } from '@/utils/accountSchemas';
 
+/** For a code or reference number, which the keyboard must neither correct nor complete. */
+export const identifierInputProps = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
 const email = {
   icon: Mail,
   inputMode: 'email',

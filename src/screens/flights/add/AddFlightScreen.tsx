@@ -51,7 +51,7 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
   const idleFailureCode = isOffline && lookup.status === 'idle' ? 'network' : null;
   const failureCode = lookup.status === 'failed' ? lookup.code : idleFailureCode;
 
-  async function save(flight: Omit<NewFlight, 'id' | 'itemIds'>) {
+  async function saveAndClose(flight: Omit<NewFlight, 'id' | 'itemIds'>) {
     setIsSaving(true);
     if (!(await saveFlight({ ...flight, itemIds }))) return setIsSaving(false);
     disablePrompt();
@@ -65,7 +65,7 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
 
   const saveManualFlight = searchForm.handleSubmit((search) =>
     manualForm.handleSubmit((values) =>
-      save({
+      saveAndClose({
         ...search,
         leg: buildManualLeg(search.date, values),
         isManual: true,
@@ -92,7 +92,7 @@ export function AddFlightScreen({ navigation, route }: RootScreenProps<'AddFligh
       <Button
         {...addProps}
         disabled={!leg}
-        onPress={() => leg && save({ flightIata, date, fetchedAt, leg, isManual: false })}
+        onPress={() => leg && saveAndClose({ flightIata, date, fetchedAt, leg, isManual: false })}
       />
     );
   }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/shared/forms/DateField';
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
 import { Chip, FormTextField } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { spacing } from '@/theme';
@@ -53,9 +54,7 @@ export function FlightSearchFields({
         icon={Plane}
         placeholder="AF1234"
         autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...identifierInputProps}
         returnKeyType={returnKeyType}
         onChange={onChange}
         onSubmitEditing={onSubmit}

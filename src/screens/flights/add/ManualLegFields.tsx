@@ -3,16 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/shared/forms/DateField';
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
 import { FormTextField } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import type { ManualLegValues } from './flightSchemas';
-
-const AIRPORT_INPUT_PROPS = {
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-  autoComplete: 'off',
-} as const;
 
 export function ManualLegFields({ form }: { form: UseFormReturn<ManualLegValues> }) {
   const { t } = useTranslation();
@@ -43,7 +38,7 @@ export function ManualLegFields({ form }: { form: UseFormReturn<ManualLegValues>
       <View style={styles.row}>
         <View style={styles.column}>
           <FormTextField
-            {...AIRPORT_INPUT_PROPS}
+            {...identifierInputProps}
             control={control}
             name="depIata"
             label={t('flights.form.depIata')}
@@ -55,7 +50,7 @@ export function ManualLegFields({ form }: { form: UseFormReturn<ManualLegValues>
         </View>
         <View style={styles.column}>
           <FormTextField
-            {...AIRPORT_INPUT_PROPS}
+            {...identifierInputProps}
             control={control}
             name="arrIata"
             label={t('flights.form.arrIata')}

@@ -4,13 +4,11 @@ import { z } from 'zod';
 import type { FlightLeg } from '@/api/types';
 import { parseFlightNumber } from '@/utils/flightNumber';
 import { normalizeCode } from '@/utils/normalizeCode';
+import { createParsedSchema } from '@/utils/textSchema';
 
 export function createFlightSearchSchema(t: TFunction) {
   return z.object({
-    flightIata: z
-      .string()
-      .transform(parseFlightNumber)
-      .pipe(z.string(t('flights.form.invalidNumber'))),
+    flightIata: createParsedSchema(parseFlightNumber, t('flights.form.invalidNumber')),
     date: z.string(),
   });
 }
