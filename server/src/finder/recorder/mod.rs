@@ -93,7 +93,12 @@ async fn run_writer(
     let mut batch = Vec::new();
     while receiver.recv_many(&mut batch, MAX_BATCH_SIZE).await > 0 {
         let loads: Vec<_> = batch.iter().map(|queued| &queued.load).collect();
-        let outcomes = record_with_isolated_failures(&pool, &loads).await;
+        let recording = record_with_isolated_failures(&pool, &loads);
+        // A connection whose peer has disappeared would otherwise block this writer indefinitely.
+        let Ok(outcomes) = tokio::time::timeout(RECORDING_TIMEOUT, recording).await else {
+            batch.clear();
+            continue;
+        };
         for (queued, outcome) in batch.drain(..).zip(outcomes) {
             let result = match outcome {
                 Ok(LoadOutcome::Recorded(scan)) => Ok(Some(scan)),

@@ -11,8 +11,8 @@ use axum::response::{IntoResponse, Response};
 use futures_util::{Stream, StreamExt, stream};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 
-use super::PathParameter;
 use super::scan::load_conversation;
+use super::{PathParameter, render_page_or_notice};
 use crate::finder::conversation::{Conversation, find_conversation};
 use crate::finder::pages::{Notice, render_message};
 use crate::finder::scan_token::ScanToken;
@@ -51,9 +51,7 @@ pub async fn stream_conversation(
             .keep_alive(KeepAlive::default())
             .into_response())
     };
-    response
-        .await
-        .unwrap_or_else(|notice: Notice| notice.render_response(&visitor, None))
+    render_page_or_notice(&visitor, None, response).await
 }
 
 struct Cursor {

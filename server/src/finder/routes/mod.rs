@@ -5,18 +5,25 @@ mod tag;
 
 use std::convert::Infallible;
 use std::sync::Arc;
+use std::time::Duration;
 
 use axum::extract::{FromRequestParts, Path};
 use axum::http::request::Parts;
+use axum::response::Response;
 use axum::routing::get;
 use axum::{Extension, Router, middleware};
 use tokio::sync::Semaphore;
 use tower_http::CompressionLevel;
 use tower_http::compression::CompressionLayer;
 
-use super::pages::add_security_headers;
+use super::pages::{Notice, add_security_headers};
+use super::submission::FormFields;
+use super::visitor::Visitor;
 use crate::config::Config;
 use crate::state::AppState;
+
+/// Shorter than the server's request timeout, whose JSON error would discard the finder's message.
+const PAGE_TIMEOUT: Duration = Duration::from_secs(15);
 
 pub fn build_router(config: &Config) -> Router<AppState> {
     // Event streams stay open, so they may take only half of the connections.
@@ -39,6 +46,23 @@ pub fn build_router(config: &Config) -> Router<AppState> {
         .fallback(home::get_not_found_page)
         .layer(middleware::map_response(add_security_headers))
         .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
+}
+
+/// Awaits `page`, and renders a notice if it fails or times out.
+async fn render_page_or_notice(
+    visitor: &Visitor,
+    posted_fields: Option<&FormFields>,
+    page: impl Future<Output = Result<Response, Notice>>,
+) -> Response {
+    let notice = match tokio::time::timeout(PAGE_TIMEOUT, page).await {
+        Ok(Ok(response)) => return response,
+        Ok(Err(notice)) => notice,
+        Err(_) => {
+            tracing::warn!("page not rendered within {PAGE_TIMEOUT:?}");
+            Notice::Unavailable
+        }
+    };
+    notice.render_response(visitor, posted_fields)
 }
 
 /// The route's only path parameter. It is empty when it is not valid UTF-8.

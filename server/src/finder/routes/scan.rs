@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use axum::extract::{Query, State};
 use axum::response::{IntoResponse, Redirect, Response};
 
-use super::PathParameter;
+use super::{PathParameter, render_page_or_notice};
 use crate::finder::conversation::{Conversation, find_conversation, find_earlier_conversation};
 use crate::finder::pages::{ItemPage, Notice, PageKind};
 use crate::finder::scan_token::ScanToken;
@@ -40,8 +40,7 @@ pub async fn get_scan_page(
         }
         render_conversation(&state, &visitor, &conversation, kind).await
     };
-    page.await
-        .unwrap_or_else(|notice| notice.render_response(&visitor, None))
+    render_page_or_notice(&visitor, None, page).await
 }
 
 pub async fn post_to_scan(
@@ -59,8 +58,7 @@ pub async fn post_to_scan(
         let conversation = load_conversation(&state, &token).await?;
         submit_form(&state, &visitor, &conversation, &form).await
     };
-    page.await
-        .unwrap_or_else(|notice| notice.render_response(&visitor, Some(&form.fields)))
+    render_page_or_notice(&visitor, Some(&form.fields), page).await
 }
 
 pub async fn load_conversation(state: &AppState, token: &str) -> Result<Conversation, Notice> {

@@ -3,8 +3,8 @@
 use axum::extract::State;
 use axum::response::{IntoResponse, Redirect, Response};
 
-use super::PathParameter;
 use super::scan::{render_conversation, submit_form};
+use super::{PathParameter, render_page_or_notice};
 use crate::finder::conversation::{Conversation, find_conversation};
 use crate::finder::item::find_item_without_contacts;
 use crate::finder::pages::{ItemPage, Notice, PageKind};
@@ -22,8 +22,8 @@ pub async fn get_tag_page(
     if visitor.is_prefetch {
         return Notice::Unavailable.render_response(&visitor, None);
     }
-    let result = load_tag_page(&state, &visitor, input).await;
-    let response = result.unwrap_or_else(|notice| notice.render_response(&visitor, None));
+    let page = load_tag_page(&state, &visitor, input);
+    let response = render_page_or_notice(&visitor, None, page).await;
     (visitor.build_cookie_header(&state.config), response).into_response()
 }
 
@@ -33,9 +33,8 @@ pub async fn post_to_tag(
     PathParameter(input): PathParameter,
     form: PostedForm,
 ) -> Response {
-    let result = submit_tag_form(&state, &visitor, input, &form).await;
-    let response =
-        result.unwrap_or_else(|notice| notice.render_response(&visitor, Some(&form.fields)));
+    let page = submit_tag_form(&state, &visitor, input, &form);
+    let response = render_page_or_notice(&visitor, Some(&form.fields), page).await;
     (visitor.build_cookie_header(&state.config), response).into_response()
 }
 

@@ -234,3 +234,17 @@ async fn message_is_shown_again_when_the_database_is_unavailable() {
     page.assert_contains("Belt 28</textarea>");
     assert!(!page.headers.contains_key("refresh"));
 }
+
+#[tokio::test]
+async fn message_is_shown_again_when_the_database_does_not_respond() {
+    let (server, item, finder) = start_with_tagged_item().await;
+    let path = finder.scan_tag(&item.code).await;
+    let mut transaction = server.pool.begin().await.unwrap();
+    let lock = sqlx::query("SELECT FROM scans FOR UPDATE");
+    lock.execute(&mut *transaction).await.unwrap();
+
+    let page = finder.post_form(&path, &[("message", "Belt 28")]).await;
+
+    page.expect_status(503)
+        .assert_contains("Belt 28</textarea>");
+}

@@ -175,3 +175,20 @@ async fn scan_is_rolled_back_when_its_job_cannot_be_enqueued() {
 
     assert!(item.list_scans().await.is_empty());
 }
+
+#[tokio::test]
+async fn writer_resumes_after_a_statement_that_never_returns() {
+    let (server, item, finder) = start_with_tagged_item().await;
+    // A sequence is not transactional, so only the first insert stalls.
+    let stall_first_insert = "
+        CREATE SEQUENCE insert_count;
+        ALTER TABLE scans ADD CHECK (nextval('insert_count') > 1 OR pg_sleep(600) IS NULL)";
+    server.pool.execute(stall_first_insert).await.unwrap();
+    finder.get_page(&item.tag_path).await.expect_status(503);
+    // The stalled transaction still locks its item, so the tag moves to another one.
+    let other_item_id = item.owner.create_item().await;
+    let link = item.owner.link_tag(&other_item_id, &item.code).await;
+    link.expect_status(200);
+
+    finder.get_page(&item.tag_path).await.expect_status(200);
+}

@@ -152,3 +152,41 @@ async fn job_of_a_dead_worker_runs_again() {
 
     assert_eq!(server.wait_for_pushes(2).await.len(), 2);
 }
+
+/// Never responds to a push.
+#[derive(Default)]
+struct StalledGateway(tokio::sync::Notify);
+
+#[async_trait]
+impl PushGateway for StalledGateway {
+    async fn send_push(&self, _: Push) -> anyhow::Result<PushOutcome> {
+        self.0.notify_one();
+        std::future::pending().await
+    }
+}
+
+#[tokio::test]
+async fn worker_continues_when_an_account_is_deleted_during_its_job() {
+    let gateway = Arc::new(StalledGateway::default());
+    let server =
+        TestServer::start_with(|_, adapters| adapters.push_gateway = Some(gateway.clone())).await;
+    let item = scan_new_item(&server).await;
+    gateway.0.notified().await;
+    let worker_id: String = sqlx::query_scalar("SELECT lock_by FROM apalis.jobs")
+        .fetch_one(&server.pool)
+        .await
+        .unwrap();
+
+    item.owner.delete("/account").await.expect_status(204);
+
+    let deleted_at = chrono::Utc::now();
+    wait_until("the same worker sends a heartbeat", async || {
+        sqlx::query("SELECT FROM apalis.workers WHERE id = $1 AND last_seen > $2")
+            .bind(&worker_id)
+            .bind(deleted_at)
+            .fetch_optional(&server.pool)
+            .await
+            .unwrap()
+    })
+    .await;
+}
