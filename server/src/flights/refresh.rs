@@ -5,7 +5,7 @@ use chrono::{TimeDelta, Utc};
 use futures_util::{StreamExt, TryStreamExt, stream};
 use tokio::time::sleep;
 
-use super::{Flight, list::FlightList, list_flights};
+use super::{Flight, FlightLeg, list::FlightList, list_flights};
 use crate::{
     auth::Session,
     error::ApiResult,
@@ -51,12 +51,7 @@ async fn refresh_flight(state: &AppState, flight: Flight) -> anyhow::Result<()> 
     let Some(lookup) = state.flight_lookups.get_lookup(&number, flight.date).await else {
         return Ok(());
     };
-    // The departure airport identifies the leg, since a diversion changes the arrival airport.
-    let Some(leg) = lookup
-        .legs
-        .iter()
-        .find(|leg| leg.dep_iata == flight.leg.dep_iata)
-    else {
+    let Some(leg) = find_matching_leg(&lookup.legs, &flight.leg) else {
         return Ok(());
     };
     // Another instance may have stored a newer lookup than the one that this instance has cached.
@@ -72,4 +67,12 @@ async fn refresh_flight(state: &AppState, flight: Flight) -> anyhow::Result<()> 
         publish_change(&state.pool, flight.owner_id, Collection::Flights).await?;
     }
     Ok(())
+}
+
+/// Ignores the arrival airport, which a diversion changes. A shuttle can depart from one airport
+/// twice in a day, so the nearest scheduled departure decides.
+fn find_matching_leg<'a>(legs: &'a [FlightLeg], stored_leg: &FlightLeg) -> Option<&'a FlightLeg> {
+    legs.iter()
+        .filter(|leg| leg.dep_iata == stored_leg.dep_iata)
+        .min_by_key(|leg| (leg.dep_scheduled - stored_leg.dep_scheduled).abs())
 }

@@ -1,9 +1,12 @@
+use std::sync::Arc;
 use std::sync::atomic::Ordering;
 
-use chrono::{TimeDelta, Utc};
+use async_trait::async_trait;
+use chrono::{NaiveDate, TimeDelta, Utc};
+use revoir_server::flights::{FlightLeg, FlightNumber, FlightSource};
 use serde_json::{Value, json};
 
-use super::support::{build_new_flight, parse_time};
+use super::support::{build_leg, build_new_flight, parse_time};
 use crate::helpers::TestServer;
 
 /// Returns the flight before and after a refresh.
@@ -92,4 +95,30 @@ async fn refresh_follows_the_leg_that_the_user_chose() {
         json!([after["depIata"], after["arrIata"]]),
         json!(["FRA", "JFK"])
     );
+}
+
+/// Returns the same legs for every lookup.
+struct FixedSource(Value);
+
+#[async_trait]
+impl FlightSource for FixedSource {
+    async fn lookup(&self, _: &FlightNumber, _: NaiveDate) -> anyhow::Result<Vec<FlightLeg>> {
+        Ok(serde_json::from_value(self.0.clone())?)
+    }
+}
+
+#[tokio::test]
+async fn refresh_follows_the_later_of_two_legs_from_one_airport() {
+    let departure = Utc::now();
+    let mut later_leg = build_leg(departure + TimeDelta::minutes(10));
+    later_leg["depGate"] = json!("F24");
+    let legs = json!([build_leg(departure - TimeDelta::hours(6)), later_leg]);
+    let server = TestServer::start_with(|_, adapters| {
+        adapters.flight_source = Some(Arc::new(FixedSource(legs)))
+    })
+    .await;
+
+    let (_, after) = create_and_refresh(&server, build_new_flight(departure, &[])).await;
+
+    assert_eq!(after["depGate"], "F24");
 }
