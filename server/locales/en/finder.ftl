@@ -34,7 +34,7 @@ preset-at-hotel-reception = At hotel reception
 preset-with-police = With the police
 preset-thank-you = Thank you
 preset-keep-it-safe = Please keep it safe
-preset-on-my-way = I'm on my way
+preset-on-my-way = I’m on my way
 preset-call-me = Call me
 
 ## Conversation

@@ -86,7 +86,7 @@ async fn preset_of_a_japanese_finder_reaches_a_french_owner_in_french() {
         .await;
 
     let push = server.wait_for_pushes(2).await.remove(1);
-    assert_eq!(push.title, "Votre tag Weekend case a été scanné");
+    assert_eq!(push.title, "Votre étiquette Weekend case a été scannée");
     assert_eq!(push.body, "Au service bagages\n2F");
 }
 
