@@ -46,7 +46,7 @@ const DEFAULT_VARIABLES: [(&str, &str); 4] = [
 
 #[tokio::main]
 async fn main() -> ExitCode {
-    telemetry::init_logging();
+    telemetry::init_logging("warn,revoir_server=info,dev=info");
     telemetry::report_exit(run_dev_server().await)
 }
 

@@ -130,6 +130,11 @@ impl ApiError {
         }
     }
 
+    /// The value of `Retry-After`, rounded up so that a punctual retry is accepted.
+    pub fn get_retry_seconds(&self) -> Option<u64> {
+        self.retry_after.map(|delay| delay.as_secs() + 1)
+    }
+
     fn internal() -> Self {
         Self::new(ErrorCode::InternalError, "internal server error")
     }
@@ -142,8 +147,8 @@ impl ApiError {
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         let retry_after = self
-            .retry_after
-            .map(|delay| [(header::RETRY_AFTER, (delay.as_secs() + 1).to_string())]);
+            .get_retry_seconds()
+            .map(|seconds| [(header::RETRY_AFTER, seconds)]);
         let status = self.code.get_status();
         let challenge =
             (status == StatusCode::UNAUTHORIZED).then_some([(header::WWW_AUTHENTICATE, "Bearer")]);

@@ -1,4 +1,4 @@
-//! Normalisation shared by the parsers of printed identifiers.
+//! Normalisation shared by the parsers of codes and numbers that users type.
 
 use unicode_normalization::UnicodeNormalization;
 

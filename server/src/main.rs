@@ -33,7 +33,7 @@ enum Command {
 #[tokio::main]
 async fn main() -> ExitCode {
     let arguments = Arguments::parse();
-    telemetry::init_logging();
+    telemetry::init_logging("warn,revoir_server=info");
     let environment = Environment::from_process();
     let result = match arguments.command.unwrap_or(Command::Serve) {
         Command::Serve => run_server(&environment).await,

@@ -1,15 +1,10 @@
-//! Normalisation and length rules for text that users type.
+//! Normalisation of text that users type.
 
 use serde::{Deserialize, Deserializer};
 
 /// Trims the text and converts each line break to one `\n`, so that it counts as one character.
 pub fn normalize_text(text: &str) -> String {
     text.trim().replace("\r\n", "\n").replace('\r', "\n")
-}
-
-/// Counts Unicode characters, with CRLF as one.
-pub fn count_characters(text: &str) -> usize {
-    text.chars().count() - text.matches("\r\n").count()
 }
 
 /// For `#[serde(deserialize_with)]`: applies [`normalize_text`] before validation runs.

@@ -4,13 +4,13 @@ use anyhow::Context;
 use serde::{Deserialize, Serialize};
 use sha2::{Digest, Sha256};
 use sqlx::PgTransaction;
-use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::account::{EmailAddress, Language};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ClientAddress;
+use crate::identifier::normalize_identifier;
 use crate::jobs::{self, Job};
 use crate::localisation::Locale;
 use crate::mail::Mail;
@@ -27,7 +27,7 @@ pub enum Purpose {
     AlertEmail,
 }
 
-/// Six digits. Spaces and hyphens are ignored.
+/// Six digits. Spaces and dashes are ignored.
 #[derive(Deserialize, ToSchema)]
 #[serde(try_from = "String")]
 #[schema(value_type = String, pattern = "^[0-9]{6}$")]
@@ -37,10 +37,7 @@ impl TryFrom<String> for VerificationCode {
     type Error = &'static str;
 
     fn try_from(input: String) -> Result<Self, Self::Error> {
-        let code: String = input
-            .nfkc()
-            .filter(|character| !character.is_whitespace() && *character != '-')
-            .collect();
+        let code = normalize_identifier(&input);
         let is_valid = code.len() == 6 && code.bytes().all(|byte| byte.is_ascii_digit());
         is_valid
             .then_some(Self(code))

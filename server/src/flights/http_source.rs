@@ -5,16 +5,16 @@ use std::time::Duration;
 use anyhow::{Context, ensure};
 use async_trait::async_trait;
 use chrono::NaiveDate;
-use reqwest::{Client, Response};
+use reqwest::Client;
 use serde::Deserialize;
 use url::Url;
 use validator::Validate;
 
 use super::{FlightLeg, FlightNumber, FlightSource};
 use crate::config::Environment;
+use crate::http::fetch_response_body;
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(5);
-const MAX_RESPONSE_BYTES: usize = 64_000;
 
 pub struct HttpFlightSource {
     client: Client,
@@ -54,33 +54,12 @@ impl FlightSource for HttpFlightSource {
         number: &FlightNumber,
         date: NaiveDate,
     ) -> anyhow::Result<Vec<FlightLeg>> {
-        // Errors are logged, and the URL holds a user's flight and possibly an API key.
-        let response = self
+        let request = self
             .client
             .get(self.url.clone())
-            .query(&[("flightIata", number.as_str()), ("date", &date.to_string())])
-            .send()
-            .await
-            .and_then(Response::error_for_status)
-            .map_err(reqwest::Error::without_url)?;
-        parse_legs(&read_limited_body(response).await?)
+            .query(&[("flightIata", number.as_str()), ("date", &date.to_string())]);
+        parse_legs(&fetch_response_body(request).await?)
     }
-}
-
-async fn read_limited_body(mut response: Response) -> anyhow::Result<Vec<u8>> {
-    let mut body = Vec::new();
-    while let Some(chunk) = response
-        .chunk()
-        .await
-        .map_err(reqwest::Error::without_url)?
-    {
-        body.extend_from_slice(&chunk);
-        ensure!(
-            body.len() <= MAX_RESPONSE_BYTES,
-            "response exceeds {MAX_RESPONSE_BYTES} bytes"
-        );
-    }
-    Ok(body)
 }
 
 fn parse_legs(body: &[u8]) -> anyhow::Result<Vec<FlightLeg>> {

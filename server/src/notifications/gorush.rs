@@ -11,9 +11,10 @@ use url::Url;
 use super::{Push, PushGateway, PushOutcome, PushUrgency};
 use crate::account::PushPlatform;
 use crate::config::Environment;
+use crate::http::fetch_response_body;
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
-const MAX_RESPONSE_BYTES: usize = 64 * 1024;
+
 /// gorush relays the errors of APNs (the first two) and FCM as free text.
 const UNREGISTERED_ERRORS: [&str; 4] = [
     "Unregistered",
@@ -108,19 +109,8 @@ impl GorushGateway {
     async fn post_notification(&self, notification: Value) -> anyhow::Result<GorushResponse> {
         let request = self.client.post(self.push_url.clone());
         let request = request.json(&json!({ "notifications": [notification] }));
-        let response = request
-            .send()
-            .await
-            .and_then(reqwest::Response::error_for_status);
-        let mut response = response.map_err(reqwest::Error::without_url)?;
-        let mut body = Vec::new();
-        while let Some(chunk) = response.chunk().await? {
-            body.extend(chunk);
-            ensure!(
-                body.len() <= MAX_RESPONSE_BYTES,
-                "response exceeds {MAX_RESPONSE_BYTES} bytes"
-            );
-        }
+        let body = fetch_response_body(request).await?;
+        // The error of serde would quote the body, which can hold the message.
         serde_json::from_slice(&body)
             .ok()
             .context("response is not in gorush's format")

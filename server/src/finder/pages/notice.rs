@@ -132,9 +132,7 @@ impl Notice {
         match self {
             Self::TooManyLoads(limit)
             | Self::TooManyPosts(limit)
-            | Self::TooManyUnknownCodes(limit) => {
-                limit.retry_after.map(|delay| delay.as_secs() + 1)
-            }
+            | Self::TooManyUnknownCodes(limit) => limit.get_retry_seconds(),
             Self::Unavailable => Some(UNAVAILABLE_RETRY_SECONDS),
             _ => None,
         }

@@ -8,7 +8,7 @@ use serde::Deserialize;
 
 use crate::localisation::get_variant_name;
 use crate::messages::{MAX_MESSAGE_LENGTH, MessagePreset};
-use crate::text::{count_characters, normalize_text};
+use crate::text::normalize_text;
 
 pub const FINDER_PRESETS: [MessagePreset; 4] = [
     MessagePreset::AtBaggageOffice,
@@ -108,7 +108,7 @@ impl<S: Send + Sync> FromRequest<S> for PostedForm {
 impl FormFields {
     fn parse_submission(&self) -> Result<Submission, FormError> {
         let text = normalize_text(&self.message);
-        if count_characters(&text) > MAX_MESSAGE_LENGTH {
+        if text.chars().count() > MAX_MESSAGE_LENGTH {
             return Err(FormError::MessageTooLong);
         }
         let preset = FINDER_PRESETS

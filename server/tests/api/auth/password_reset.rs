@@ -80,6 +80,16 @@ async fn code_typed_with_spaces_is_accepted() {
 }
 
 #[tokio::test]
+async fn code_typed_with_a_typographic_dash_is_accepted() {
+    let (server, _, code) = start_with_mailed_code().await;
+    let typed_code = format!("{}–{}", &code[..3], &code[3..]);
+
+    confirm_reset(&server, EMAIL, &typed_code)
+        .await
+        .expect_status(200);
+}
+
+#[tokio::test]
 async fn code_is_single_use() {
     let (server, _, code) = start_with_mailed_code().await;
     confirm_reset(&server, EMAIL, &code)

@@ -2,6 +2,7 @@ use std::net::SocketAddr;
 
 use reqwest::Method;
 use serde_json::{Value, json};
+use tempfile::TempDir;
 
 use super::build_component_command;
 use crate::helpers::{ApiClient, TestDatabase, wait_until};
@@ -11,20 +12,19 @@ struct Mailpit {
     smtp_address: SocketAddr,
     api_client: ApiClient,
     _process: ChildProcess,
+    _data_directory: TempDir,
 }
 
 impl Mailpit {
     fn start() -> Self {
         let smtp_address = SocketAddr::from(([127, 0, 0, 1], allocate_port()));
         let api_address = format!("127.0.0.1:{}", allocate_port());
+        let data_directory = TempDir::new().unwrap();
         let process = ChildProcess::spawn(
             build_component_command("mailpit")
-                .args([
-                    "--disable-version-check",
-                    "--smtp-disable-rdns",
-                    "--database",
-                    ":memory:",
-                ])
+                .args(["--disable-version-check", "--smtp-disable-rdns"])
+                .arg("--database")
+                .arg(data_directory.path().join("mailpit.db"))
                 .args([
                     "--smtp",
                     &smtp_address.to_string(),
@@ -36,6 +36,7 @@ impl Mailpit {
             smtp_address,
             api_client: ApiClient::new(&format!("http://{api_address}")),
             _process: process,
+            _data_directory: data_directory,
         }
     }
 
