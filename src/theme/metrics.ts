@@ -10,7 +10,16 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, input: 48, button: 52, header: 56 } as const;
+export const sizes = {
+  smallTile: 32,
+  rowTile: 40,
+  touchTarget: 44,
+  input: 48,
+  button: 52,
+  header: 56,
+} as const;
+
+export const iconSizes = { xs: 12, s: 14, m: 16, l: 18, xl: 20, xxl: 22 } as const;
 
 export const shadows = {
   card: '0 2px 6px rgba(17, 24, 39, 0.04)',

@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconTile, Rings, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
+const ICON_TILE_SIZE = 72;
+const RINGS_SIZE = 168;
+
 interface EmptyStateProps {
   icon?: LucideIcon;
   tone?: Tone;
@@ -31,8 +34,8 @@ export function EmptyState({
       <View style={styles.explanation}>
         {illustration}
         {icon && (
-          <Rings size={168} color={tone === 'lost' ? 'lost' : 'primary'}>
-            <IconTile icon={icon} tone={tone} size={72} isRound />
+          <Rings size={RINGS_SIZE} color={tone === 'lost' ? 'lost' : 'primary'}>
+            <IconTile icon={icon} tone={tone} size={ICON_TILE_SIZE} isRound />
           </Rings>
         )}
         <Text role="heading" variant="heading" align="center" style={styles.title}>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones, useTheme, type Tone } from '@/theme';
+import { iconSizes, radii, spacing, tones, useTheme, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon icon={icon} size={14} color={foreground} />}
+      {icon && <Icon icon={icon} size={iconSizes.s} color={foreground} />}
       <Text variant="chip" color={foreground} style={styles.label}>
         {label}
       </Text>

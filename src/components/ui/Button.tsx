@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, useTheme, type ColorName } from '@/theme';
+import { iconSizes, radii, sizes, spacing, useTheme, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -61,7 +61,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
       {icon && !isLoading && (
-        <Icon icon={icon} size={shape === 'regular' ? 20 : 18} color={labelColor} />
+        <Icon
+          icon={icon}
+          size={shape === 'regular' ? iconSizes.xl : iconSizes.l}
+          color={labelColor}
+        />
       )}
       <Text
         variant={shape === 'regular' ? 'button' : 'label'}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import { useTheme, type ColorName } from '@/theme';
+import { iconSizes, useTheme, type ColorName } from '@/theme';
 
 interface IconProps {
   icon: LucideIcon;
@@ -9,7 +9,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+export function Icon({ icon: Glyph, size = iconSizes.xl, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Glyph size={size} color={colors[color]} aria-hidden style={{ flexShrink: 0 }} />;
 }

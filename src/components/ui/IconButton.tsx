@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import { createThemedStyles, radii, shadows, type ColorName } from '@/theme';
+import { createThemedStyles, iconSizes, radii, shadows, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -24,7 +24,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
-      <Icon icon={icon} size={22} color={color} />
+      <Icon icon={icon} size={iconSizes.xxl} color={color} />
     </Touchable>
   );
 }

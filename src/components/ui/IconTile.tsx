@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, tones, useTheme, type Tone } from '@/theme';
+import { iconSizes, radii, sizes, tones, useTheme, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
 
@@ -12,7 +12,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'info', size = 32, isRound = false }: IconTileProps) {
+export function IconTile({
+  icon,
+  tone = 'info',
+  size = sizes.smallTile,
+  isRound = false,
+}: IconTileProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const borderRadius = isRound ? radii.pill : Math.max(radii.smallTile, size / 4);
@@ -23,7 +28,7 @@ export function IconTile({ icon, tone = 'info', size = 32, isRound = false }: Ic
         { width: size, height: size, borderRadius, backgroundColor: colors[background] },
       ]}
     >
-      <Icon icon={icon} size={Math.max(18, size / 2)} color={foreground} />
+      <Icon icon={icon} size={Math.max(iconSizes.l, size / 2)} color={foreground} />
     </View>
   );
 }

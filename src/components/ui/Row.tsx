@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type ColorName } from '@/theme';
+import { iconSizes, sizes, spacing, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Row({
   value,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} size={18} color="mutedText" />,
+  trailing = onPress && <Icon icon={ChevronRight} size={iconSizes.l} color="mutedText" />,
   style,
   ...props
 }: RowProps) {

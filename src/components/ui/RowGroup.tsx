@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { spacing, useTheme } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 import { Card } from './Card';
 
@@ -21,7 +21,7 @@ interface RowGroupProps extends DividerProps, ViewProps {
 }
 
 /** A card of rows with a divider between each two. */
-export function RowGroup({ leadingSize = 32, children, ...props }: RowGroupProps) {
+export function RowGroup({ leadingSize = sizes.smallTile, children, ...props }: RowGroupProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card {...props}>

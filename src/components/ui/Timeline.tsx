@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -23,7 +23,9 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }) {
         <View key={entry.key} role="listitem" style={styles.entry}>
           <View style={styles.rail}>
             <View style={[styles.marker, styles[entry.state]]}>
-              {entry.state === 'done' && <Icon icon={Check} size={12} color="onPrimary" />}
+              {entry.state === 'done' && (
+                <Icon icon={Check} size={iconSizes.xs} color="onPrimary" />
+              )}
             </View>
             {index < entries.length - 1 && <View style={styles.connector} />}
           </View>

@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { LuggageScene } from '@/components/shared/LuggageScene';
 import { Card, IconTile, Rings, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 const STEPS = [
   { key: 'describe', icon: Luggage, tone: 'info' },
@@ -39,7 +39,7 @@ export function DashboardEmptyState({ onAddItem }: { onAddItem: () => void }) {
         <Card isPadded style={styles.steps}>
           {STEPS.map(({ key, icon, tone }) => (
             <View key={key} style={styles.step}>
-              <IconTile icon={icon} tone={tone} size={40} />
+              <IconTile icon={icon} tone={tone} size={sizes.rowTile} />
               <Text variant="small" weight="medium" color="secondaryText" align="center">
                 {t(`dashboard.empty.steps.${key}`)}
               </Text>

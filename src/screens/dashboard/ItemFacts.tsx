@@ -11,7 +11,7 @@ import type { Item } from '@/api/types';
 import { Icon, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useItemFlights, useUserState } from '@/store';
-import { spacing, type ColorName } from '@/theme';
+import { iconSizes, spacing, type ColorName } from '@/theme';
 import { selectNearestFlight } from '@/utils/flightSchedule';
 
 import { FlightStatusText } from './FlightStatusText';
@@ -55,7 +55,7 @@ interface FactProps {
 function Fact({ icon, color = 'secondaryText', children }: FactProps) {
   return (
     <View style={styles.fact}>
-      <Icon icon={icon} size={14} color={color} />
+      <Icon icon={icon} size={iconSizes.s} color={color} />
       <Text variant="small" color={color} style={styles.text}>
         {children}
       </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { useItem, useTracker } from '@/store';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, spacing } from '@/theme';
 
 export function TrackerBanner() {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function TrackerBanner() {
           t(tracker ? 'dashboard.tracker.unassigned' : 'dashboard.tracker.unregistered')
         )}
       </Text>
-      <Icon icon={ChevronRight} size={18} color="link" />
+      <Icon icon={ChevronRight} size={iconSizes.l} color="link" />
     </Touchable>
   );
 }

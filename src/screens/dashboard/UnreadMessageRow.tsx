@@ -8,7 +8,7 @@ import type { Item } from '@/api/types';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useUserState } from '@/store';
-import { spacing, tones, useTheme } from '@/theme';
+import { iconSizes, spacing, tones, useTheme } from '@/theme';
 
 /** The newest of the item's conversations that has an unread message. */
 export function UnreadMessageRow({ item }: { item: Item }) {
@@ -35,7 +35,7 @@ export function UnreadMessageRow({ item }: { item: Item }) {
           {formatMessage(t, scan.latestMessage)}
         </Text>
       </View>
-      <Icon icon={ChevronRight} size={18} color={foreground} />
+      <Icon icon={ChevronRight} size={iconSizes.l} color={foreground} />
     </Touchable>
   );
 }

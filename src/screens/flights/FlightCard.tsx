@@ -10,7 +10,7 @@ import { ItemStatusBadge } from '@/components/shared/ItemStatusBadge';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { useUserState } from '@/store';
-import { spacing } from '@/theme';
+import { iconSizes, sizes, spacing } from '@/theme';
 
 import { FlightPass } from './FlightPass';
 import { FlightTimestamp } from './FlightTimestamp';
@@ -52,7 +52,7 @@ export const FlightCard = memo(function FlightCard({
               </View>
             )}
           </View>
-          <Icon icon={ChevronRight} size={18} color="mutedText" />
+          <Icon icon={ChevronRight} size={iconSizes.l} color="mutedText" />
         </View>
         <FlightTimestamp flight={flight} />
       </FlightPass>
@@ -63,7 +63,7 @@ export const FlightCard = memo(function FlightCard({
 function LinkedItem({ item }: { item: Item }) {
   return (
     <View style={styles.row}>
-      <ItemTile item={item} size={32} />
+      <ItemTile item={item} size={sizes.smallTile} />
       <Text variant="small" weight="semibold" numberOfLines={1} style={styles.name}>
         {item.name}
       </Text>

@@ -2,6 +2,7 @@ import Plane from 'lucide-react-native/icons/plane';
 
 import { IconTile, Row } from '@/components/ui';
 import { useFlightSummary } from '@/hooks/useFlightSummary';
+import { sizes } from '@/theme';
 import type { FlightDetails } from '@/utils/flightSchedule';
 
 import { SelectionMark } from './SelectionMark';
@@ -19,7 +20,7 @@ export function FlightChoiceRow({ flight, isSelected, ...props }: FlightChoiceRo
       {...useFlightSummary(flight)}
       {...props}
       aria-checked={isSelected}
-      leading={<IconTile icon={Plane} size={40} />}
+      leading={<IconTile icon={Plane} size={sizes.rowTile} />}
       trailing={<SelectionMark isSelected={isSelected} />}
     />
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useAirportTimeFormatter } from '@/hooks/useAirportTimeFormatter';
-import { radii, spacing, useTheme } from '@/theme';
+import { iconSizes, radii, spacing, useTheme } from '@/theme';
 import { toAirportTime } from '@/utils/airportTime';
 import { getDurationMinutes, type FlightDetails } from '@/utils/flightSchedule';
 import { formatDuration } from '@/utils/flightStatus';
@@ -74,7 +74,7 @@ function RouteLine({ isMuted }: { isMuted: boolean }) {
       {dot}
       {line}
       <View style={styles.plane}>
-        <Plane size={20} color={color} fill={color} strokeWidth={1} />
+        <Plane size={iconSizes.xl} color={color} fill={color} strokeWidth={1} />
       </View>
       {line}
       {dot}

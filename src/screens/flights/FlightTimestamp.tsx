@@ -10,7 +10,7 @@ import { Icon, Text } from '@/components/ui';
 import { FLIGHT_REFRESH_INTERVAL_MS } from '@/hooks/useFlightRefresh';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useIsOffline } from '@/store';
-import { spacing } from '@/theme';
+import { iconSizes, spacing } from '@/theme';
 import { isRefreshable } from '@/utils/flightSchedule';
 
 /** How old the flight's data is. It is highlighted when a refresh is due and has not happened. */
@@ -26,7 +26,7 @@ export function FlightTimestamp({ flight }: { flight: Flight }) {
 
   return (
     <View style={styles.stamp}>
-      <Icon icon={flight.isManual ? PenLine : statusIcon} size={14} color={color} />
+      <Icon icon={flight.isManual ? PenLine : statusIcon} size={iconSizes.s} color={color} />
       <Text variant="small" color={color} style={styles.text}>
         {flight.isManual
           ? t('flights.noLiveStatus')

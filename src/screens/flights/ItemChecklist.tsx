@@ -4,11 +4,10 @@ import { ItemTile } from '@/components/shared/ItemTile';
 import { PagedRowGroup } from '@/components/shared/PagedRowGroup';
 import { Notice, Row, Section } from '@/components/ui';
 import { useItems } from '@/store';
+import { sizes } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { SelectionMark } from './SelectionMark';
-
-const TILE_SIZE = 40;
 
 interface ItemChecklistProps {
   selectedIds: readonly string[];
@@ -27,7 +26,7 @@ export function ItemChecklist({ selectedIds, onChange }: ItemChecklistProps) {
       ) : (
         <PagedRowGroup
           values={items}
-          leadingSize={TILE_SIZE}
+          leadingSize={sizes.rowTile}
           renderRow={(item) => {
             const isSelected = selectedIds.includes(item.id);
             return (
@@ -36,7 +35,7 @@ export function ItemChecklist({ selectedIds, onChange }: ItemChecklistProps) {
                 role="checkbox"
                 aria-checked={isSelected}
                 title={item.name}
-                leading={<ItemTile item={item} size={TILE_SIZE} />}
+                leading={<ItemTile item={item} size={sizes.rowTile} />}
                 trailing={<SelectionMark isSelected={isSelected} />}
                 onPress={() => {
                   playSelectionHaptic();

@@ -14,10 +14,13 @@ import { Button, Row, Section } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useFlights, useItem } from '@/store';
+import { sizes } from '@/theme';
 import { groupFlights } from '@/utils/flightSchedule';
 
 import { FlightChoiceRow } from './FlightChoiceRow';
 import { useSetFlightLink } from './useSetFlightLink';
+
+const ITEM_TILE_SIZE = 56;
 
 /** Which of the account's flights one item travels on. Each tap is saved at once. */
 export function LinkFlightScreen({ navigation, route }: RootScreenProps<'LinkFlight'>) {
@@ -72,16 +75,16 @@ export function LinkFlightScreen({ navigation, route }: RootScreenProps<'LinkFli
         <Row
           title={item.name}
           subtitle={t('flights.link.instruction')}
-          leading={<ItemTile item={item} size={56} />}
+          leading={<ItemTile item={item} size={ITEM_TILE_SIZE} />}
         />
       )}
       {current.length > 0 && (
-        <PagedRowGroup values={current} renderRow={renderFlight} leadingSize={40} />
+        <PagedRowGroup values={current} renderRow={renderFlight} leadingSize={sizes.rowTile} />
       )}
       <Button variant="tinted" {...addAction} />
       {past.length > 0 && (
         <Section title={t('flights.earlier')}>
-          <PagedRowGroup values={past} renderRow={renderFlight} leadingSize={40} />
+          <PagedRowGroup values={past} renderRow={renderFlight} leadingSize={sizes.rowTile} />
         </Section>
       )}
     </Screen>

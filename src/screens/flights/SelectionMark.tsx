@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { createThemedStyles, radii } from '@/theme';
+import { createThemedStyles, iconSizes, radii } from '@/theme';
 
 /** The picture of a checkbox or radio button. The row around it has the role and the state. */
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.mark, isSelected && styles.selectedMark]}>
-      {isSelected && <Icon icon={Check} size={14} color="onPrimary" />}
+      {isSelected && <Icon icon={Check} size={iconSizes.s} color="onPrimary" />}
     </View>
   );
 }

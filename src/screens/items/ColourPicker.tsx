@@ -4,7 +4,15 @@ import { View } from 'react-native';
 
 import type { ItemColour } from '@/api/types';
 import { Card, Field, Touchable } from '@/components/ui';
-import { createThemedStyles, itemColors, lightColors, radii, sizes, spacing } from '@/theme';
+import {
+  createThemedStyles,
+  iconSizes,
+  itemColors,
+  lightColors,
+  radii,
+  sizes,
+  spacing,
+} from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 const ITEM_COLOURS = Object.keys(itemColors) as ItemColour[];
@@ -53,7 +61,7 @@ export function ColourPicker({ value, onChange }: ColourPickerProps) {
                 {colour === value && (
                   <Check
                     aria-hidden
-                    size={18}
+                    size={iconSizes.l}
                     strokeWidth={3}
                     color={lightColors[LIGHT_COLOURS.includes(colour) ? 'text' : 'onPrimary']}
                   />

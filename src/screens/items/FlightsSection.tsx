@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Section } from '@/components/ui';
 import { useItemFlights } from '@/store';
+import { sizes } from '@/theme';
 
 import { LinkedFlightRow } from './LinkedFlightRow';
 
@@ -11,7 +12,7 @@ export function FlightsSection({ itemId }: { itemId: string }) {
   if (flights.length === 0) return null;
   return (
     <Section title={t('common.tabs.flights')}>
-      <RowGroup leadingSize={40}>
+      <RowGroup leadingSize={sizes.rowTile}>
         {flights.map((flight) => (
           <LinkedFlightRow key={flight.id} flight={flight} />
         ))}

@@ -6,7 +6,7 @@ import type { Flight } from '@/api/types';
 import { FlightStatusBadge } from '@/components/shared/FlightStatusBadge';
 import { IconTile, Text, Touchable } from '@/components/ui';
 import { useFlightSummary } from '@/hooks/useFlightSummary';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 /** A row that opens the flight. The badge moves below the text when the row is narrow. */
 export function LinkedFlightRow({ flight }: { flight: Flight }) {
@@ -17,7 +17,7 @@ export function LinkedFlightRow({ flight }: { flight: Flight }) {
       onPress={() => navigation.navigate('Flight', { flightId: flight.id })}
       style={styles.row}
     >
-      <IconTile icon={Plane} size={40} />
+      <IconTile icon={Plane} size={sizes.rowTile} />
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>

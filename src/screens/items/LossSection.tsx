@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { IconTile, Row, RowGroup, Section } from '@/components/ui';
+import { sizes } from '@/theme';
 
 /** The details of a loss report, and the airline claim, which outlasts the `lost` status. */
 export function LossSection({ item }: { item: Item }) {
@@ -18,18 +19,18 @@ export function LossSection({ item }: { item: Item }) {
   const openLossDetails = () => navigation.navigate('LossDetails', { itemId });
   return (
     <Section title={t('items.loss.title')}>
-      <RowGroup leadingSize={40}>
+      <RowGroup leadingSize={sizes.rowTile}>
         <Row
           title={t(claim ? 'items.loss.openClaim' : 'items.loss.airline')}
           subtitle={t(claim ? 'items.loss.openClaimHint' : 'items.loss.airlineHint')}
-          leading={<IconTile icon={PlaneLanding} size={40} />}
+          leading={<IconTile icon={PlaneLanding} size={sizes.rowTile} />}
           onPress={() => navigation.navigate('Claim', { itemId })}
         />
         {isLost && !lastKnownLocation && !lostNote && (
           <Row
             title={t('items.loss.addDetails')}
             subtitle={t('items.loss.addDetailsHint')}
-            leading={<IconTile icon={NotebookPen} tone="warning" size={40} />}
+            leading={<IconTile icon={NotebookPen} tone="warning" size={sizes.rowTile} />}
             onPress={openLossDetails}
           />
         )}
@@ -37,7 +38,7 @@ export function LossSection({ item }: { item: Item }) {
           <Row
             title={t('items.loss.lastKnownLocation')}
             subtitle={lastKnownLocation}
-            leading={<IconTile icon={MapPin} tone="success" size={40} />}
+            leading={<IconTile icon={MapPin} tone="success" size={sizes.rowTile} />}
             onPress={openLossDetails}
           />
         )}
@@ -45,7 +46,7 @@ export function LossSection({ item }: { item: Item }) {
           <Row
             title={t('items.loss.note')}
             subtitle={lostNote}
-            leading={<IconTile icon={NotebookPen} tone="warning" size={40} />}
+            leading={<IconTile icon={NotebookPen} tone="warning" size={sizes.rowTile} />}
             onPress={openLossDetails}
           />
         )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, IconTile, Row } from '@/components/ui';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import type { TagChoice } from '@/utils/tagChoice';
 
 interface TagFieldProps {
@@ -39,7 +39,7 @@ export function TagField({ linkedTagCode, tagChoice, isRefused, onPress, onClear
       <Row
         title={title}
         subtitle={t(`items.tagField.${hint}`)}
-        leading={<IconTile icon={icon} tone={tone} size={40} />}
+        leading={<IconTile icon={icon} tone={tone} size={sizes.rowTile} />}
         trailing={tagChoice ? null : undefined}
         style={styles.row}
         onPress={onPress}

@@ -10,6 +10,7 @@ import { Card, IconTile, Row, RowGroup, Section } from '@/components/ui';
 import { useIsNoticeablyPending } from '@/hooks/useIsNoticeablyPending';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions } from '@/store';
+import { sizes } from '@/theme';
 
 export function MissingTagCard({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function MissingTagCard({ itemId }: { itemId: string }) {
       <Row
         title={t('tags.link.title')}
         subtitle={t('tags.link.missingHint')}
-        leading={<IconTile icon={Nfc} tone="primary" size={40} />}
+        leading={<IconTile icon={Nfc} tone="primary" size={sizes.rowTile} />}
         onPress={() => navigation.navigate('LinkTag', { itemId })}
       />
     </Card>

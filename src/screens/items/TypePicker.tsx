@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ItemColour, ItemType } from '@/api/types';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Field, Icon, Illustration, Text, Touchable } from '@/components/ui';
-import { createThemedStyles, getItemColor, radii, spacing, useTheme } from '@/theme';
+import { createThemedStyles, getItemColor, iconSizes, radii, spacing, useTheme } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 const ITEM_TYPES: ItemType[] = [
@@ -73,7 +73,7 @@ export function TypePicker({ value, colour, onChange }: TypePickerProps) {
               </Text>
               {isSelected && (
                 <View style={styles.checkMark}>
-                  <Icon icon={Check} size={12} color="onPrimary" />
+                  <Icon icon={Check} size={iconSizes.xs} color="onPrimary" />
                 </View>
               )}
             </Touchable>

@@ -8,9 +8,9 @@ import { ItemTile } from '@/components/shared/ItemTile';
 import { Button, Card, IconTile, Notice, Row } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions, useItem, type RejectedEntry } from '@/store';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-import { getEnteredValue, getCorrectionRoute } from './rejectedOperation';
+import { getCorrectionRoute, getEnteredValue } from './rejectedOperation';
 
 export function RejectedChangeCard({ entry }: { entry: RejectedEntry }) {
   const { t } = useTranslation();
@@ -39,9 +39,9 @@ export function RejectedChangeCard({ entry }: { entry: RejectedEntry }) {
         subtitle={[item?.name, getEnteredValue(operation)].filter(Boolean).join(' · ')}
         leading={
           item ? (
-            <ItemTile item={item} size={40} />
+            <ItemTile item={item} size={sizes.rowTile} />
           ) : (
-            <IconTile icon={CloudAlert} tone="danger" size={40} />
+            <IconTile icon={CloudAlert} tone="danger" size={sizes.rowTile} />
           )
         }
       />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Text } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { ItemSummary } from '@/utils/tagChoice';
 
 /** Names the item that a tag is for. An item that has no name yet is called by its type. */
@@ -12,7 +12,7 @@ export function ItemPill({ item }: { item: ItemSummary }) {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <ItemTile item={item} size={32} isRound />
+      <ItemTile item={item} size={sizes.smallTile} isRound />
       <Text color="secondaryText" numberOfLines={1} style={styles.text}>
         {t('tags.forItem')}{' '}
         <Text variant="label">{item.name || t(`common.itemTypes.${item.type}`)}</Text>

@@ -9,11 +9,12 @@ import type { IssuedTagCode } from '@/api/types';
 import { TagCodeBadge } from '@/components/shared/TagCodeBadge';
 import { Card, Gradient, Icon, Illustration, Perforation, Text, Touchable } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
-import { gradients, radii, spacing } from '@/theme';
+import { gradients, iconSizes, radii, spacing } from '@/theme';
 import { formatShortAddress } from '@/utils/tagChoice';
 
 import { buildQrCodeSvg } from './qrCode';
 
+const LOGO_SIZE = 36;
 const MAX_QR_CODE_SIZE = 216;
 
 export function LabelPreview({ tag }: { tag: IssuedTagCode }) {
@@ -28,7 +29,7 @@ export function LabelPreview({ tag }: { tag: IssuedTagCode }) {
     <Card>
       <View style={styles.header}>
         <Gradient colors={gradients.pass} direction="horizontal" />
-        <Illustration name="logo-inverse" size={36} />
+        <Illustration name="logo-inverse" size={LOGO_SIZE} />
         <View style={styles.headerTexts}>
           <Text variant="cardTitle" color="onPrimary">
             {t('tags.label.finderTitle')}
@@ -57,7 +58,7 @@ export function LabelPreview({ tag }: { tag: IssuedTagCode }) {
           <Text variant="small" color="secondaryText" align="center" style={styles.addressText}>
             {address}
           </Text>
-          <Icon icon={Copy} size={16} color="link" />
+          <Icon icon={Copy} size={iconSizes.m} color="link" />
         </Touchable>
       </View>
     </Card>

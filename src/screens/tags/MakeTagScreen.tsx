@@ -15,7 +15,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTagPrompts } from '@/hooks/useTagPrompts';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useIsOffline } from '@/store';
-import { useTheme } from '@/theme';
+import { sizes, useTheme } from '@/theme';
 import { playOutcomeHaptic } from '@/utils/haptics';
 
 const PICTURE_HEIGHT_SHARE = 0.15;
@@ -78,13 +78,13 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
             <Notice tone="warning" icon={CloudOff} message={t('tags.make.offline')} />
           )}
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <RowGroup leadingSize={40}>
+          <RowGroup leadingSize={sizes.rowTile}>
             {MEDIA.map(({ medium, icon, tone }) => (
               <Row
                 key={medium}
                 title={t(`tags.make.${medium}`)}
                 subtitle={t(`tags.make.${medium}Hint`)}
-                leading={<IconTile icon={icon} tone={tone} size={40} />}
+                leading={<IconTile icon={icon} tone={tone} size={sizes.rowTile} />}
                 trailing={
                   medium === pendingMedium ? (
                     <ActivityIndicator color={colors.accent} aria-hidden />

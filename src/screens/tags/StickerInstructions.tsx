@@ -9,6 +9,8 @@ import { formatShortAddress } from '@/utils/tagChoice';
 
 import { ItemPill } from './ItemPill';
 
+const ICON_TILE_SIZE = 88;
+const RINGS_SIZE = 208;
 const STEPS = ['prepare', 'hold', 'wait'] as const;
 /** Below this window height the picture would push the steps off the screen. */
 const MIN_HEIGHT_FOR_PICTURE = 740;
@@ -20,8 +22,8 @@ export function StickerInstructions({ item, tag }: { item: Item; tag: IssuedTagC
     <>
       <View style={styles.picture}>
         {height >= MIN_HEIGHT_FOR_PICTURE && (
-          <Rings size={208}>
-            <IconTile icon={Nfc} tone="primary" size={88} isRound />
+          <Rings size={RINGS_SIZE}>
+            <IconTile icon={Nfc} tone="primary" size={ICON_TILE_SIZE} isRound />
           </Rings>
         )}
         <ItemPill item={item} />

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, Row, RowGroup } from '@/components/ui';
+import { sizes } from '@/theme';
 import type { IdentifiedTag, ItemSummary } from '@/utils/tagChoice';
 
 import { TagCodeForm } from './TagCodeForm';
@@ -24,17 +25,17 @@ export function TagEntry({ item, onSubmit, onMakeTag }: TagEntryProps) {
   const EntryMethod = isTyping ? TagCodeForm : TagScanner;
   return (
     <EntryMethod item={item} onSubmit={onSubmit}>
-      <RowGroup leadingSize={40}>
+      <RowGroup leadingSize={sizes.rowTile}>
         <Row
           title={t(isTyping ? 'tags.link.scanTag' : 'tags.link.typeCode')}
           subtitle={t(isTyping ? 'tags.link.scanTagHint' : 'tags.link.typeCodeHint')}
-          leading={<IconTile icon={isTyping ? Nfc : Keyboard} size={40} />}
+          leading={<IconTile icon={isTyping ? Nfc : Keyboard} size={sizes.rowTile} />}
           onPress={() => setIsTyping(!isTyping)}
         />
         <Row
           title={t('tags.link.makeTag')}
           subtitle={t('tags.link.makeTagHint')}
-          leading={<IconTile icon={QrCode} tone="purple" size={40} />}
+          leading={<IconTile icon={QrCode} tone="purple" size={sizes.rowTile} />}
           onPress={onMakeTag}
         />
       </RowGroup>

@@ -16,6 +16,7 @@ import type { RootNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/services/AdaptersContext';
 import type { NfcLockResult } from '@/services/nfc/nfcService';
 import { useIsPending } from '@/store';
+import { sizes } from '@/theme';
 import { playOutcomeHaptic } from '@/utils/haptics';
 
 import { describeNfcFailure } from './nfcFailure';
@@ -71,7 +72,7 @@ export function WrittenSticker({ item, tag }: { item: Item; tag: IssuedTagCode }
       {isLinkPending ? (
         <Notice tone="warning" icon={Clock} message={t('tags.sticker.pendingLink')} />
       ) : (
-        <RowGroup leadingSize={40}>
+        <RowGroup leadingSize={sizes.rowTile}>
           <Row
             title={t(isLocked ? 'tags.lock.done' : 'tags.lock.action')}
             subtitle={t(isLocked ? 'tags.lock.doneHint' : 'tags.lock.hint')}
@@ -79,7 +80,7 @@ export function WrittenSticker({ item, tag }: { item: Item; tag: IssuedTagCode }
               <IconTile
                 icon={isLocked ? Lock : LockOpen}
                 tone={isLocked ? 'success' : 'warning'}
-                size={40}
+                size={sizes.rowTile}
               />
             }
             onPress={isLocked ? undefined : lockSticker}
@@ -87,7 +88,7 @@ export function WrittenSticker({ item, tag }: { item: Item; tag: IssuedTagCode }
           <Row
             title={t('tags.sticker.printLabel')}
             subtitle={t('tags.sticker.printLabelHint')}
-            leading={<IconTile icon={QrCode} tone="purple" size={40} />}
+            leading={<IconTile icon={QrCode} tone="purple" size={sizes.rowTile} />}
             onPress={() => navigation.replace('TagLabel', { itemId: item.id })}
           />
         </RowGroup>

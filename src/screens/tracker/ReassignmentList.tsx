@@ -9,9 +9,7 @@ import { PagedRowGroup } from '@/components/shared/PagedRowGroup';
 import { IconTile, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions, useItems } from '@/store';
-import { createThemedStyles, radii, spacing } from '@/theme';
-
-const TILE_SIZE = 40;
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 /** The items that the tracker can move to. The whole row is the control. */
 export function ReassignmentList({ currentItemId }: { currentItemId: string | null }) {
@@ -28,7 +26,7 @@ export function ReassignmentList({ currentItemId }: { currentItemId: string | nu
       key={item.id}
       title={item.name}
       aria-label={t('tracker.moveTo', { name: item.name })}
-      leading={<ItemTile item={item} size={TILE_SIZE} />}
+      leading={<ItemTile item={item} size={sizes.rowTile} />}
       trailing={
         <View style={[styles.pill, { maxWidth: width / 3 }]}>
           <Text variant="small" weight="semibold" color="link" align="center">
@@ -43,13 +41,13 @@ export function ReassignmentList({ currentItemId }: { currentItemId: string | nu
   return (
     <Section title={t('tracker.moveTitle')}>
       {otherItems.length > 0 ? (
-        <PagedRowGroup values={otherItems} renderRow={renderItem} leadingSize={TILE_SIZE} />
+        <PagedRowGroup values={otherItems} renderRow={renderItem} leadingSize={sizes.rowTile} />
       ) : (
         <RowGroup>
           <Row
             title={t('tracker.addItem')}
             subtitle={t('tracker.addItemHint')}
-            leading={<IconTile icon={Plus} size={TILE_SIZE} />}
+            leading={<IconTile icon={Plus} size={sizes.rowTile} />}
             onPress={() => navigation.navigate('ItemForm')}
           />
         </RowGroup>

@@ -16,6 +16,7 @@ import { useActionForm } from '@/hooks/useActionForm';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useItem, useTracker } from '@/store';
+import { sizes } from '@/theme';
 import { createTextSchema } from '@/utils/textSchema';
 
 const MAX_SERIAL_LENGTH = 40;
@@ -68,7 +69,7 @@ export function TrackerFormScreen({ navigation, route }: RootScreenProps<'Tracke
           <Row
             title={item.name}
             subtitle={t('tracker.form.willAssign')}
-            leading={<ItemTile item={item} size={40} />}
+            leading={<ItemTile item={item} size={sizes.rowTile} />}
           />
         </RowGroup>
       )}

@@ -10,6 +10,7 @@ import { Icon, IconTile, Row, RowGroup, Section } from '@/components/ui';
 import type { FindMy } from '@/hooks/useFindMy';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useActions } from '@/store';
+import { iconSizes } from '@/theme';
 
 export function TrackerOptions({ findMy }: { findMy: FindMy }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function TrackerOptions({ findMy }: { findMy: FindMy }) {
             title={t('tracker.setUp')}
             subtitle={t('tracker.setUpHint')}
             leading={<IconTile icon={Radar} tone="success" />}
-            trailing={<Icon icon={ExternalLink} size={18} color="mutedText" />}
+            trailing={<Icon icon={ExternalLink} size={iconSizes.l} color="mutedText" />}
             onPress={findMy.openFindMy}
           />
         )}

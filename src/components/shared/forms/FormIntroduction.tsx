@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile, Rings, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
+const ICON_TILE_SIZE = 54;
+const RINGS_SIZE = 124;
 /** Below this window height the icon would push the first field under the keyboard. */
 const MIN_HEIGHT_FOR_ICON = 640;
 
@@ -25,8 +27,8 @@ export function FormIntroduction({
     <View style={styles.introduction}>
       {height >= MIN_HEIGHT_FOR_ICON && (
         <View style={styles.icon}>
-          <Rings size={124} color={tone}>
-            <IconTile icon={icon} tone={tone} size={54} isRound />
+          <Rings size={RINGS_SIZE} color={tone}>
+            <IconTile icon={icon} tone={tone} size={ICON_TILE_SIZE} isRound />
           </Rings>
         </View>
       )}

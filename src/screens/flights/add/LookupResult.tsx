@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { FlightLeg } from '@/api/types';
 import { RowGroup, Section } from '@/components/ui';
+import { sizes } from '@/theme';
 
 import { FlightChoiceRow } from '../FlightChoiceRow';
 import { FlightPass } from '../FlightPass';
@@ -21,7 +22,11 @@ export function LookupResult({ result, onSelectLeg }: LookupResultProps) {
     <>
       {legs.length > 1 && (
         <Section title={t('flights.form.chooseLeg')}>
-          <RowGroup role="radiogroup" aria-label={t('flights.form.chooseLeg')} leadingSize={40}>
+          <RowGroup
+            role="radiogroup"
+            aria-label={t('flights.form.chooseLeg')}
+            leadingSize={sizes.rowTile}
+          >
             {legs.map((leg) => (
               <FlightChoiceRow
                 key={`${leg.depIata} ${leg.depScheduled}`}
