@@ -17,6 +17,8 @@ type Outcome = keyof typeof OUTCOMES;
 /** Shows `message` and plays the outcome's haptic. */
 export function showToast(outcome: Outcome, message: string): void {
   playOutcomeHaptic(outcome);
+  // `globalLimit` only hides an earlier toast, which would return after this one.
+  toast.remove();
   toast(message, {
     duration: OUTCOMES[outcome].durationMs,
     accessabilityMessage: message,
