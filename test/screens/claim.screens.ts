@@ -23,6 +23,7 @@ defineScenario('claim from start to summary', async ({ page, phone, createOwner,
 
   await page.getByRole('button', { name: t('common.save') }).click();
   await page.getByRole('button', { name: t('claim.start') }).click();
+  await expect(page.getByText(t('claim.description.saved'))).toBeHidden();
   await page.getByRole('textbox', { name: t('claim.facts.fileReference') }).fill('CDGAF28417');
   await capture('form');
 

@@ -8,7 +8,12 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useAdapters } from '@/services/AdaptersContext';
 import type { MapMarker, MapTileStatus } from '@/services/map/mapView';
 import { createThemedStyles, spacing, useTheme } from '@/theme';
-import { getCoordinate, getEnclosingRegion, type LocatedScan } from '@/utils/scanLocation';
+import {
+  fitRegionToWidth,
+  getCoordinate,
+  getEnclosingRegion,
+  type LocatedScan,
+} from '@/utils/scanLocation';
 
 import { getAccuracyCircle, PIN_HEIGHT, PinDot, ScanPin } from './ScanPin';
 
@@ -31,7 +36,8 @@ export function ScanMiniMap({ item, latestScan, earlierScans = [], onPress }: Sc
   const [tileStatus, setTileStatus] = useState<MapTileStatus>('loaded');
 
   const scans = [latestScan, ...earlierScans];
-  const region = getEnclosingRegion(scans);
+  const enclosingRegion = getEnclosingRegion(scans);
+  const region = scans.length === 1 ? fitRegionToWidth(enclosingRegion) : enclosingRegion;
   const markers = scans.map((scan): MapMarker => {
     const isLatest = scan === latestScan;
     return {

@@ -75,7 +75,7 @@ export const claim: Translation<typeof english> = {
   steps: {
     report: {
       title: 'Déclarez-le à la compagnie',
-      advice: 'Sans attendre : le délai est parfois de 48 heures',
+      advice: 'Le délai est parfois de 48 heures',
       summary: 'Déclaré à la compagnie le',
     },
     reported: {

@@ -30,14 +30,14 @@ export const conversation: Translation<typeof english> = {
     message: 'Votre interlocuteur ne l’a pas reçue.',
   },
   close: {
-    action: 'Clore la conversation',
-    title: 'Clore cette conversation ?',
+    action: 'Fermer la conversation',
+    title: 'Fermer cette conversation ?',
     message: 'Plus personne ne pourra y écrire. Les messages restent dans votre historique.',
   },
   closed: {
-    title: 'Conversation close',
+    title: 'Conversation fermée',
     message:
-      'Vous l’avez close, ou elle est restée 30 jours sans message. Un prochain scan en ouvrira une autre.',
+      'Vous l’avez fermée, ou elle est restée 30 jours sans message. Un prochain scan en ouvrira une autre.',
   },
   deleted: {
     title: 'Ce scan n’existe plus',

@@ -37,11 +37,11 @@ export function getClaimFacts(
   const values = [
     ['flight', flight && formatFlight(t, flight)],
     ['arrivalDate', formatFullDate(arrivalDate)],
+    ['passenger', account.displayName],
+    ['phone', account.phone && formatPhone(account.phone)],
     ['type', t(`common.itemTypes.${item.type}`)],
     ['colour', item.colour && t(`common.itemColours.${item.colour}`)],
     ['brand', item.brand],
-    ['passenger', account.displayName],
-    ['phone', account.phone && formatPhone(account.phone)],
     ['email', account.email],
     ['contents', item.contents],
   ] as const;

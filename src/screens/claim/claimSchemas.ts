@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { countCharacters } from '@/utils/countCharacters';
 import { MAX_FILE_REFERENCE_LENGTH, parseFileReference } from '@/utils/fileReference';
+import { createOptionalTextSchema } from '@/utils/textSchema';
 
 const MAX_BRAND_LENGTH = 60;
 const MAX_CONTENTS_LENGTH = 500;
@@ -32,14 +32,8 @@ export function createClaimSchema(t: TFunction, returnedOn: string | null) {
 }
 
 export function createDescriptionSchema(t: TFunction) {
-  const createOptionalText = (limit: number) =>
-    z
-      .string()
-      .trim()
-      .refine((text) => countCharacters(text) <= limit, t('claim.form.tooLong', { limit }))
-      .transform((text) => text || null);
   return z.object({
-    brand: createOptionalText(MAX_BRAND_LENGTH),
-    contents: createOptionalText(MAX_CONTENTS_LENGTH),
+    brand: createOptionalTextSchema(t, MAX_BRAND_LENGTH),
+    contents: createOptionalTextSchema(t, MAX_CONTENTS_LENGTH),
   });
 }

@@ -68,7 +68,6 @@ export function ItemScansSection({ item }: { item: Item }) {
 }
 
 function RecentPositions({ item }: { item: Item }) {
-  const { t } = useTranslation();
   const { openScansTab } = useOpenScan();
   const { scans } = useScanQuery({ itemId: item.id, hasLocation: true }, 1);
   const [latestScan, ...earlierScans] = scans.slice(0, RECENT_POSITION_COUNT).filter(isLocated);

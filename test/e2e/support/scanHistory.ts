@@ -1,11 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { databaseUrl } from '../../../scripts/devServer';
-import { reusesServers } from './environment';
-
-const serverDatabaseUrl = new URL(databaseUrl);
-if (!reusesServers) serverDatabaseUrl.pathname = process.env.E2E_DATABASE_NAME ?? 'revoir_e2e';
+import { testDatabaseUrl } from './environment';
 
 interface ScanHistory {
   count?: number;
@@ -32,5 +28,5 @@ export async function insertScans(item: { id: string }, history: ScanHistory): P
     WHERE id = '${item.id}';
     UPDATE items SET last_scan_at = (SELECT max(scanned_at) FROM scans WHERE item_id = items.id)
     WHERE id = '${item.id}'`;
-  await promisify(execFile)('psql', ['--no-psqlrc', '--command', sql, serverDatabaseUrl.href]);
+  await promisify(execFile)('psql', ['--no-psqlrc', '--command', sql, testDatabaseUrl]);
 }

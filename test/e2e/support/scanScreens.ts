@@ -34,7 +34,7 @@ export async function sendReply(page: Page, t: TFunction, text: string) {
 export async function openClaimScreen(page: Page, t: TFunction, itemName: string) {
   await page.getByRole('button', { name: new RegExp(`^${itemName}`) }).click();
   await page
-    .getByRole('button', { name: t('claim.title') })
+    .getByRole('button', { name: t('items.actions.claim') })
     .first()
     .click();
   await expect(page.getByRole('heading', { name: t('claim.card.title') })).toBeVisible();

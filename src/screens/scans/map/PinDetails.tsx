@@ -43,7 +43,7 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
   return (
     <View aria-live="polite" style={styles.details}>
       <View style={styles.header}>
-        <ItemTile item={item} size={52} />
+        <ItemTile item={item} size={isCompact ? 40 : 52} />
         <View style={styles.flexible}>
           <Text role="heading" variant="cardTitle" numberOfLines={isCompact ? 1 : 2}>
             {item.name}
