@@ -136,6 +136,21 @@ test('the PDF lists every scan since the loss, without a finder’s position or 
   expect((await phone.getState()).systemEvents).toEqual([{ type: 'share', detail: fileName }]);
 });
 
+test('the PDF embeds the item’s photo', async ({ page, phone, owner, t }) => {
+  const item = await createClaimedItem(owner);
+  const form = new FormData();
+  form.set('photoId', crypto.randomUUID());
+  form.set('file', new Blob([await page.screenshot()], { type: 'image/png' }));
+  await owner.sendRequest('PUT', `/items/${item.id}/photo`, form);
+  await phone.openApp(owner);
+  await expect(page.getByRole('button', { name: ITEM_NAME }).locator('img')).toBeAttached();
+  await openClaimScreen(page, t, ITEM_NAME);
+
+  await page.getByRole('button', { name: 'Save as PDF' }).click();
+
+  expect((await phone.waitForDocument()).content).toContain('src="data:image/jpeg;base64,');
+});
+
 test('a PDF made offline says that its list of scans is partial', async ({
   page,
   phone,

@@ -123,6 +123,18 @@ test('offline, a filter says that older scans need a connection', async ({
   await expect(page.getByText('Older scans need a connection.')).toBeVisible();
 });
 
+test('a tap on a cluster zooms in until its pins separate', async ({ page, phone, owner, t }) => {
+  const suitcase = await owner.createItem();
+  await insertScans(suitcase, { count: 2, position: CDG_AIRPORT, spreadDegrees: 0.002 });
+  await insertScans(await owner.createItem(BIKE), { position: CENTRAL_PARIS });
+  await phone.openApp(owner);
+  await openScansTab(page, t);
+
+  await page.getByRole('button', { name: 'Blue suitcase, 2 scans' }).click();
+
+  await expect(getMarkers(page).and(page.getByLabel(/^Blue suitcase, .*\d:\d/))).toHaveCount(2);
+});
+
 test('pins at one spot open as a list', async ({ page, phone, owner, t }) => {
   await recordScan((await owner.createTaggedItem(BIKE)).tagCode, CDG_AIRPORT);
   await recordScan((await owner.createTaggedItem()).tagCode, CDG_AIRPORT);

@@ -8,8 +8,8 @@ const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 52;
 /** A cluster spans about 30 metres at this zoom. It never splits further, and opens as a list. */
 const MAX_ZOOM = 18;
-/** Absorbs the rounding in a region that the map reports after a move to a whole zoom level. */
-const ZOOM_TOLERANCE = 0.1;
+/** After a move to a whole zoom level, rounding and padding can widen the reported region. */
+const ZOOM_TOLERANCE = 0.25;
 /** Markers also cover a quarter of a screen beyond each edge, so a short pan finds them in place. */
 const MARKER_AREA_SCALE = 1.5;
 
