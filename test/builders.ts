@@ -98,3 +98,13 @@ export const buildFlight = (fields = {}) => ({
   fetchedAt: '2027-01-11T13:32:00Z',
   ...fields,
 });
+
+export const buildClaim = (fields = {}) => ({
+  arrivalDate: '2027-01-10',
+  flightId: null,
+  fileReference: null,
+  reportedOn: null,
+  returnedOn: null,
+  createdAt: CREATED_AT,
+  ...fields,
+});

@@ -75,3 +75,7 @@ export function findSameFlight(
       flight.flightIata === flightIata && flight.date === date && flight.depIata === depIata,
   );
 }
+
+export function sortByLatestDeparture(flights: Flight[]): Flight[] {
+  return [...flights].sort((a, b) => Date.parse(b.depScheduled) - Date.parse(a.depScheduled));
+}

@@ -17,6 +17,7 @@ import {
 
 import { getAccuracyCircle, PIN_HEIGHT, PinDot, ScanPin } from './ScanPin';
 
+const DOT_SIZE = 14;
 const MAP_HEIGHT = 132;
 const MAP_PADDING = { top: PIN_HEIGHT, right: spacing.m, bottom: spacing.xs, left: spacing.m };
 
@@ -43,7 +44,7 @@ export function ScanMiniMap({ item, latestScan, earlierScans = [], onPress }: Sc
     return {
       id: [scan.id, item.type, item.colour, isLatest].join(),
       coordinate: getCoordinate(scan),
-      pin: isLatest ? <ScanPin item={item} /> : <PinDot item={item} size={14} />,
+      pin: isLatest ? <ScanPin item={item} /> : <PinDot item={item} size={DOT_SIZE} />,
       anchor: isLatest ? 'bottom' : 'center',
       zIndex: Number(isLatest),
       accessibilityLabel: item.name,

@@ -119,7 +119,6 @@ export const claim = {
     next: 'Next reminder: {{dayAndTime}}',
     offTitle: 'Reminders are off',
     offMessage: 'Revoir isn’t allowed to notify you, so it can’t remind you of these dates.',
-    allow: 'Allow notifications',
     title: 'Airline claim: {{name}}',
     report: 'Have you reported it to the airline? Some allow only 48 hours.',
     lost: 'Still not back after 21 days? You can now claim it as lost.',

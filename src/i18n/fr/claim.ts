@@ -123,7 +123,6 @@ export const claim: Translation<typeof english> = {
     next: 'Prochain rappel : {{dayAndTime}}',
     offTitle: 'Les rappels sont désactivés',
     offMessage: 'Sans notifications, Revoir ne peut pas vous rappeler ces dates.',
-    allow: 'Autoriser les notifications',
     title: 'Réclamation : {{name}}',
     report: 'L’avez-vous déclaré à la compagnie ? Certaines ne laissent que 48 heures.',
     lost: 'Toujours rien après 21 jours ? Vous pouvez demander à être indemnisé de sa perte.',

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LuggageScene } from '@/components/shared/LuggageScene';
 import { Gradient, Icon, Illustration, Rings, Text, Touchable } from '@/components/ui';
 import { LANGUAGE_NAMES, useLanguageChoice } from '@/hooks/useLanguageChoice';
-import { gradients, radii, sizes, spacing } from '@/theme';
+import { gradients, iconSizes, radii, sizes, spacing } from '@/theme';
 
 /** Below this window height the hero is a bar, so that the form needs no scrolling. */
 const MIN_HEIGHT_FOR_SCENE = 700;
@@ -74,7 +74,7 @@ function LanguageSwitch() {
       onPress={() => onChange(otherLanguage)}
       style={styles.languageSwitch}
     >
-      <Icon icon={Languages} size={16} color="onPrimary" />
+      <Icon icon={Languages} size={iconSizes.m} color="onPrimary" />
       <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.4}>
         {LANGUAGE_NAMES[otherLanguage]}
       </Text>

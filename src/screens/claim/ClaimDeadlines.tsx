@@ -1,14 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/api/types';
+import { NotificationPermissionNotice } from '@/components/shared/NotificationPermissionNotice';
 import { Notice, Section, Text, Timeline, type TimelineEntry } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useRunAction } from '@/hooks/useRunAction';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-import { useAdapters } from '@/services/AdaptersContext';
 import { spacing } from '@/theme';
 import { toCalendarDate } from '@/utils/calendarDate';
 
@@ -52,10 +50,8 @@ export function ClaimDeadlines({ item, arrivalDate }: { item: Item; arrivalDate:
 
 function ReminderNotice({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const { systemLinks } = useAdapters();
   const { now, formatDayAndTime } = useDateFormatter();
   const { permission, requestPermission } = useNotificationPermission();
-  const runAction = useRunAction();
   const times = buildClaimReminders(t, item, now).map(({ at }) => at.getTime());
   if (permission === null || times.length === 0) return null;
 
@@ -63,18 +59,12 @@ function ReminderNotice({ item }: { item: Item }) {
     const dayAndTime = formatDayAndTime(new Date(Math.min(...times)));
     return <Notice icon={Bell} message={t('claim.reminders.next', { dayAndTime })} />;
   }
-  // After a refusal, only the system settings can grant the permission.
-  const action =
-    permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: () => runAction(systemLinks.openAppSettings()) }
-      : { label: t('claim.reminders.allow'), onPress: () => runAction(requestPermission()) };
   return (
-    <Notice
-      tone="warning"
-      icon={BellOff}
+    <NotificationPermissionNotice
       title={t('claim.reminders.offTitle')}
       message={t('claim.reminders.offMessage')}
-      actions={[action]}
+      permission={permission}
+      requestPermission={requestPermission}
     />
   );
 }

@@ -4,11 +4,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { ItemGate } from '@/components/shared/ItemGate';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { showToast } from '@/components/shared/toasts';
-import { Button, FormTextField, IconTile, Notice, Row, RowGroup, Section } from '@/components/ui';
+import { FormTextField, IconTile, Row, RowGroup, Section } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -42,11 +43,8 @@ function DescriptionForm({ item }: { item: Item }) {
   return (
     <Screen
       header={<StackHeader title={t('claim.description.title')} isModal />}
-      footer={
-        <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      }
+      footer={<SubmitFooter form={form} label={t('common.save')} />}
     >
-      {form.failureCode && <Notice tone="danger" message={t(`errors.${form.failureCode}`)} />}
       <FormTextField
         control={form.control}
         name="brand"

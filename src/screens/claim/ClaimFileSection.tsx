@@ -9,10 +9,9 @@ import type { Claim, Flight } from '@/api/types';
 import { IconButton, IconTile, Row, RowGroup, Section } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
+import { sizes } from '@/theme';
 
 import { formatFlight } from './claimFacts';
-
-const TILE_SIZE = 40;
 
 interface ClaimFileSectionProps {
   itemId: string;
@@ -27,11 +26,11 @@ export function ClaimFileSection({ itemId, claim, flight }: ClaimFileSectionProp
   const runAction = useRunAction();
   const { fileReference, arrivalDate } = claim;
   const editClaim = () => navigation.navigate('ClaimForm', { itemId });
-  const referenceTile = <IconTile icon={Hash} tone="purple" size={TILE_SIZE} />;
+  const referenceTile = <IconTile icon={Hash} tone="purple" size={sizes.rowTile} />;
 
   return (
     <Section title={t('claim.file.title')} action={{ label: t('common.edit'), onPress: editClaim }}>
-      <RowGroup leadingSize={TILE_SIZE}>
+      <RowGroup leadingSize={sizes.rowTile}>
         {fileReference ? (
           <Row
             title={fileReference}
@@ -57,7 +56,7 @@ export function ClaimFileSection({ itemId, claim, flight }: ClaimFileSectionProp
         <Row
           title={flight ? formatFlight(t, flight) : t('claim.form.noFlight')}
           subtitle={t('claim.file.dueOn', { date: formatWeekdayDate(arrivalDate) })}
-          leading={<IconTile icon={Plane} size={TILE_SIZE} />}
+          leading={<IconTile icon={Plane} size={sizes.rowTile} />}
           onPress={editClaim}
         />
       </RowGroup>

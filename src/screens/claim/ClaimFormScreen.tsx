@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { DateField } from '@/components/shared/forms/DateField';
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
+import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { ItemGate } from '@/components/shared/ItemGate';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { showToast } from '@/components/shared/toasts';
-import { Button, FormTextField, Notice } from '@/components/ui';
+import { FormTextField, Notice } from '@/components/ui';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -33,7 +35,7 @@ function ClaimForm({ item }: { item: Item }) {
   const { openClaim, updateClaim } = useActions();
   const { flight, arrivalDate } = useClaimSubject(item);
   const [isNew] = useState(item.claim === null);
-  const { control, setValue, isDirty, isSubmitting, failureCode, submitForm } = useActionForm({
+  const form = useActionForm({
     schema: createClaimSchema(t, item.claim?.returnedOn ?? null),
     defaultValues: {
       flightId: flight?.id ?? null,
@@ -51,23 +53,16 @@ function ClaimForm({ item }: { item: Item }) {
       navigation.goBack();
     },
   });
-  const disablePrompt = useUnsavedChangesPrompt(isDirty);
+  const disablePrompt = useUnsavedChangesPrompt(form.isDirty);
 
   return (
     <Screen
       header={<StackHeader title={t(isNew ? 'claim.start' : 'claim.form.editTitle')} isModal />}
-      footer={
-        <Button
-          label={t(isNew ? 'claim.form.start' : 'common.save')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      footer={<SubmitFooter form={form} label={t(isNew ? 'claim.form.start' : 'common.save')} />}
     >
-      {failureCode && <Notice tone="danger" message={t(`errors.${failureCode}`)} />}
       {isNew && <Notice message={t('claim.form.introduction')} />}
       <Controller
-        control={control}
+        control={form.control}
         name="flightId"
         render={({ field }) => (
           <FlightField
@@ -75,13 +70,13 @@ function ClaimForm({ item }: { item: Item }) {
             flightId={field.value}
             onChange={(newFlight) => {
               field.onChange(newFlight?.id ?? null);
-              if (newFlight) setValue('arrivalDate', getArrivalDate(newFlight));
+              if (newFlight) form.setValue('arrivalDate', getArrivalDate(newFlight));
             }}
           />
         )}
       />
       <Controller
-        control={control}
+        control={form.control}
         name="arrivalDate"
         render={({ field, fieldState }) => (
           <DateField
@@ -94,19 +89,17 @@ function ClaimForm({ item }: { item: Item }) {
         )}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="fileReference"
         label={t('claim.facts.fileReference')}
         labelNote={t('common.optional')}
         hint={t('claim.form.fileReferenceHint')}
         icon={Hash}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...identifierInputProps}
         returnKeyType="done"
       />
       <Controller
-        control={control}
+        control={form.control}
         name="reportedOn"
         render={({ field, fieldState }) => (
           <OptionalDateField

@@ -9,7 +9,7 @@ import { ItemTile } from '@/components/shared/ItemTile';
 import { TagCodeBadge } from '@/components/shared/TagCodeBadge';
 import { Button, Card, Gradient, Icon, IconButton, Perforation, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-import { createThemedStyles, gradients, spacing } from '@/theme';
+import { createThemedStyles, gradients, iconSizes, spacing } from '@/theme';
 
 import { getClaimFacts, type ClaimSubject } from './claimFacts';
 
@@ -89,7 +89,7 @@ export function DeskCard({ subject }: { subject: ClaimSubject }) {
       <View style={styles.stub}>
         {item.idTagCode && <TagCodeBadge tagCode={item.idTagCode} />}
         <View style={styles.availability}>
-          <Icon icon={CircleCheck} size={14} color="successText" />
+          <Icon icon={CircleCheck} size={iconSizes.s} color="successText" />
           <Text variant="caption" color="successText">
             {t('claim.card.availableOffline')}
           </Text>

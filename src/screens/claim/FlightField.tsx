@@ -10,8 +10,8 @@ import { Field, Icon, Text, Touchable, useInputFrameStyles } from '@/components/
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useFlights } from '@/store';
 import { spacing } from '@/theme';
+import { sortByLatestDeparture } from '@/utils/flightSchedule';
 
-import { sortByLatestDeparture } from './claimDefaults';
 import { formatFlight } from './claimFacts';
 
 /** The chooser is not virtualised, and an account can hold 1,000 flights. */

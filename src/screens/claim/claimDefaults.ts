@@ -2,7 +2,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { Flight, Item } from '@/api/types';
 import { toCalendarDate } from '@/utils/calendarDate';
-import { getArrivalDate } from '@/utils/flightSchedule';
+import { getArrivalDate, sortByLatestDeparture } from '@/utils/flightSchedule';
 
 /** A linked flight that left longer than this before the loss belongs to another trip. */
 const MAX_FLIGHT_AGE_DAYS = 7;
@@ -20,8 +20,4 @@ export function suggestClaim(item: Item, flights: Flight[], now: Date) {
     flightId: flight?.id ?? null,
     arrivalDate: flight ? getArrivalDate(flight) : toCalendarDate(lossTime),
   };
-}
-
-export function sortByLatestDeparture(flights: Flight[]): Flight[] {
-  return [...flights].sort((a, b) => Date.parse(b.depScheduled) - Date.parse(a.depScheduled));
 }

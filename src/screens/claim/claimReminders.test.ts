@@ -1,15 +1,10 @@
 import { createI18n } from '@/i18n/createI18n';
 
-import { buildItem } from '../../../test/builders';
+import { buildClaim, buildItem } from '../../../test/builders';
 import { buildClaimReminders } from './claimReminders';
 
 const { t } = createI18n('en');
-const CLAIM = {
-  arrivalDate: '2027-01-10',
-  fileReference: null,
-  reportedOn: null,
-  returnedOn: null,
-};
+const CLAIM = buildClaim();
 
 const listReminders = (claim, now) =>
   buildClaimReminders(t, buildItem({ claim }), new Date(now)).map(({ at, body }) => [

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 
 import type { Item } from '@/api/types';
 import type { Reminder } from '@/services/reminders/reminderScheduler';
-import { toCalendarDate } from '@/utils/calendarDate';
+import { addCalendarDays, toCalendarDate } from '@/utils/calendarDate';
 
-import { addCalendarDays, getClaimTimeline, type ClaimStep } from './claimTimeline';
+import { getClaimTimeline, type ClaimStep } from './claimTimeline';
 
 const REMINDER_TIME = '09:00';
 

@@ -2,7 +2,11 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { MAX_FILE_REFERENCE_LENGTH, parseFileReference } from '@/utils/fileReference';
-import { createOptionalTextSchema } from '@/utils/textSchema';
+import {
+  createOptionalSchema,
+  createOptionalTextSchema,
+  createParsedSchema,
+} from '@/utils/textSchema';
 
 const MAX_BRAND_LENGTH = 60;
 const MAX_CONTENTS_LENGTH = 500;
@@ -15,14 +19,12 @@ export function createClaimSchema(t: TFunction, returnedOn: string | null) {
       arrivalDate: z
         .string()
         .refine((date) => !returnedOn || date <= returnedOn, t('claim.form.arrivalAfterReturn')),
-      fileReference: z
-        .string()
-        .trim()
-        .refine(
-          (text) => !text || parseFileReference(text),
+      fileReference: createOptionalSchema(
+        createParsedSchema(
+          parseFileReference,
           t('claim.form.tooLong', { limit: MAX_FILE_REFERENCE_LENGTH }),
-        )
-        .transform(parseFileReference),
+        ),
+      ),
       reportedOn: z.string().nullable(),
     })
     .refine(({ arrivalDate, reportedOn }) => !reportedOn || reportedOn >= arrivalDate, {

@@ -1,11 +1,7 @@
+import { buildClaim } from '../../../test/builders';
 import { getClaimTimeline } from './claimTimeline';
 
-const CLAIM = {
-  arrivalDate: '2027-01-10',
-  fileReference: null,
-  reportedOn: null,
-  returnedOn: null,
-};
+const CLAIM = buildClaim();
 const REPORTED = { ...CLAIM, reportedOn: '2027-01-10' };
 const RETURNED = { ...REPORTED, returnedOn: '2027-01-15' };
 

@@ -1,9 +1,8 @@
-import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Claim } from '@/api/types';
-import { toCalendarDate } from '@/utils/calendarDate';
+import { addCalendarDays, toCalendarDate } from '@/utils/calendarDate';
 
 // The Montreal Convention's periods, as airlines and consumer bodies state them.
 const DAYS_UNTIL_LOST = 21;
@@ -33,10 +32,6 @@ export type ClaimProgress = Pick<
   Claim,
   'arrivalDate' | 'fileReference' | 'reportedOn' | 'returnedOn'
 >;
-
-export function addCalendarDays(date: string, dayCount: number): string {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
-}
 
 /** The steps of `claim` in order. The first that is neither done nor expired is `current`. */
 export function getClaimTimeline(claim: ClaimProgress, today: string): ClaimStep[] {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '@/services/AdaptersContext';
 import { useUserState } from '@/store';
+import { subscribeToForeground } from '@/utils/foreground';
 
 import { buildClaimReminders } from './claimReminders';
 
@@ -20,9 +20,6 @@ export function useClaimReminders(): void {
     }
     scheduleReminders();
     // The time zone or the notification permission can change while the app is inactive.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && claimedItems.length > 0) scheduleReminders();
-    });
-    return () => subscription.remove();
+    return claimedItems.length > 0 ? subscribeToForeground(scheduleReminders) : undefined;
   }, [claimedItems, t, reminders, crashReporter]);
 }

@@ -58,7 +58,7 @@ export function ConversationHeader({ scan, item }: { scan: Scan; item: Item }) {
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-      <ItemTile item={item} size={40} />
+      <ItemTile item={item} size={sizes.rowTile} />
       <View style={styles.texts}>
         <Text role="heading" variant="cardTitle" numberOfLines={1}>
           {t('conversation.finder')}

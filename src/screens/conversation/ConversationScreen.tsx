@@ -8,6 +8,7 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useActions, useItem, useScan } from '@/store';
+import { sizes } from '@/theme';
 
 import { Conversation } from './Conversation';
 
@@ -21,7 +22,7 @@ export function ConversationScreen({ navigation, route }: RootScreenProps<'Conve
   if (scan && item) return <Conversation scan={scan} item={item} />;
 
   function renderPlaceholder() {
-    if (isLoading) return <LoadingState tileSize={40} />;
+    if (isLoading) return <LoadingState tileSize={sizes.rowTile} />;
     if (error) return <ErrorState message={t(`errors.${error}`)} onRetry={refresh} />;
     return (
       <EmptyState

@@ -8,7 +8,7 @@ import { LoadingState } from '@/components/shared/LoadingState';
 import { Icon, Notice, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { useActions, useSyncStatus, type ConversationMessage } from '@/store';
-import { spacing } from '@/theme';
+import { iconSizes, sizes, spacing } from '@/theme';
 import { isLocated } from '@/utils/scanLocation';
 
 import { LocationCard } from './LocationCard';
@@ -47,7 +47,7 @@ export function Thread({ scan, item, messages, children }: ThreadProps) {
       onLayout={scrollToLatest}
     >
       <View style={styles.scanEvent}>
-        <Icon icon={Nfc} size={14} color="mutedText" />
+        <Icon icon={Nfc} size={iconSizes.s} color="mutedText" />
         <Text variant="caption" color="mutedText" align="center" style={styles.scanEventText}>
           {t('conversation.scanned')} · {formatDayAndTime(scan.at)}
           {!locationCard && `\n${t('scans.noLocation')}`}
@@ -81,7 +81,7 @@ function MissingMessages() {
   const { t } = useTranslation();
   const { refresh } = useActions();
   const { isOffline, syncError } = useSyncStatus();
-  if (!isOffline && !syncError) return <LoadingState cardCount={1} tileSize={32} />;
+  if (!isOffline && !syncError) return <LoadingState cardCount={1} tileSize={sizes.smallTile} />;
   return (
     <Notice
       tone="warning"

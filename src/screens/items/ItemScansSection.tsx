@@ -13,11 +13,11 @@ import { useOpenScan } from '@/hooks/useOpenScan';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useIsOffline, useScanQuery } from '@/store';
+import { sizes } from '@/theme';
 import { isLocated } from '@/utils/scanLocation';
 
 const RECENT_SCAN_COUNT = 3;
 const RECENT_POSITION_COUNT = 5;
-const TILE_SIZE = 40;
 
 /** An item's recent positions and scans. */
 export function ItemScansSection({ item }: { item: Item }) {
@@ -37,7 +37,7 @@ export function ItemScansSection({ item }: { item: Item }) {
           <RecentPositions item={item} />
           {scans.slice(0, RECENT_SCAN_COUNT).map((scan, index) => (
             <Fragment key={scan.id}>
-              {index > 0 && <Divider leadingSize={TILE_SIZE} />}
+              {index > 0 && <Divider leadingSize={sizes.rowTile} />}
               <RecentScanRow scan={scan} />
             </Fragment>
           ))}
@@ -53,13 +53,13 @@ export function ItemScansSection({ item }: { item: Item }) {
           <Row
             title={t('scans.item.emptyTitle')}
             subtitle={t(item.idTagCode ? 'scans.item.emptyMessage' : 'scans.item.noTagMessage')}
-            leading={<IconTile icon={Nfc} tone="neutral" size={TILE_SIZE} />}
+            leading={<IconTile icon={Nfc} tone="neutral" size={sizes.rowTile} />}
           />
         </Card>
       );
     }
     if (isOffline) return <Notice tone="neutral" message={t('scans.older.offline')} />;
-    if (!error) return <LoadingState cardCount={1} tileSize={TILE_SIZE} />;
+    if (!error) return <LoadingState cardCount={1} tileSize={sizes.rowTile} />;
     const retryAction = { label: t('common.retry'), onPress: loadMore };
     return <Notice tone="danger" message={t(`errors.${error}`)} actions={[retryAction]} />;
   }
@@ -101,7 +101,7 @@ function RecentScanRow({ scan }: { scan: Scan }) {
         <IconTile
           icon={latestMessage ? MessageCircle : locationIcon}
           tone={latestMessage || isLocated(scan) ? 'info' : 'neutral'}
-          size={TILE_SIZE}
+          size={sizes.rowTile}
         />
       }
       trailing={unreadCount > 0 ? <UnreadBadge count={unreadCount} /> : undefined}

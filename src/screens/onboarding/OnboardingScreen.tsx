@@ -14,6 +14,8 @@ import { spacing } from '@/theme';
 
 import { useOnboardingForm } from './useOnboardingForm';
 
+const LOGO_SIZE = 40;
+
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const { form, permission } = useOnboardingForm();
@@ -25,7 +27,7 @@ export function OnboardingScreen() {
   return (
     <Screen footer={<SubmitFooter form={form} label={t('onboarding.continue')} />}>
       <View style={styles.topBar}>
-        <Illustration name="logo" size={40} />
+        <Illustration name="logo" size={LOGO_SIZE} />
         <SegmentedControl {...languageChoice} />
       </View>
       <View style={styles.titles}>

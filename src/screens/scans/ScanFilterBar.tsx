@@ -7,8 +7,10 @@ import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { PinDot } from '@/components/shared/ScanPin';
 import { Chip, Icon } from '@/components/ui';
 import { useItems } from '@/store';
-import { sizes, spacing } from '@/theme';
+import { iconSizes, sizes, spacing } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
+
+const DOT_SIZE = 13;
 
 export const FILTER_BAR_HEIGHT = sizes.touchTarget + spacing.xs + spacing.m;
 
@@ -67,7 +69,7 @@ export function ScanFilterBar({ itemId, dayCount, onChange }: ScanFilterBarProps
         renderItem={({ item }) => (
           <Chip
             label={item.name}
-            leading={<PinDot item={item} size={13} />}
+            leading={<PinDot item={item} size={DOT_SIZE} />}
             isSelected={item.id === itemId}
             onPress={() => selectItem(item.id)}
           />
@@ -99,7 +101,7 @@ function PeriodChip({ dayCount, onChange }: ScanFilterBarProps) {
     <Chip
       label={label}
       aria-label={`${t('scans.filters.period')}, ${label}`}
-      trailing={<Icon icon={ChevronDown} size={16} />}
+      trailing={<Icon icon={ChevronDown} size={iconSizes.m} />}
       onPress={choosePeriod}
     />
   );

@@ -9,7 +9,7 @@ import { UnreadBadge } from '@/components/shared/UnreadBadge';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useItem } from '@/store';
-import { spacing } from '@/theme';
+import { iconSizes, spacing } from '@/theme';
 import { isLocated } from '@/utils/scanLocation';
 
 export const SCAN_TILE_SIZE = 44;
@@ -47,7 +47,7 @@ export function ScanRow({ scan, time, details, onPress }: ScanRowProps) {
         <View style={styles.line}>
           <Icon
             icon={hasLocation ? MapPin : MapPinOff}
-            size={14}
+            size={iconSizes.s}
             color={hasLocation ? 'accent' : 'mutedText'}
           />
           <Text variant="small" color="secondaryText" style={styles.flexible}>

@@ -11,6 +11,7 @@ import { useDialogs } from '@/components/shared/dialogs/DialogProvider';
 import { Icon, IconTile, Row, RowGroup, Section } from '@/components/ui';
 import { LANGUAGE_NAMES, useLanguageChoice } from '@/hooks/useLanguageChoice';
 import { useAppActions, usePreferences } from '@/store';
+import { iconSizes } from '@/theme';
 
 const APPEARANCES = [
   { value: 'system', icon: Smartphone },
@@ -30,7 +31,7 @@ export function AppSection() {
           title={t('settings.guide.title')}
           value="PDF"
           leading={<IconTile icon={BookOpen} tone="success" />}
-          trailing={<Icon icon={Download} size={18} color="mutedText" />}
+          trailing={<Icon icon={Download} size={iconSizes.l} color="mutedText" />}
           onPress={() => navigation.navigate('UserGuide')}
         />
       </RowGroup>

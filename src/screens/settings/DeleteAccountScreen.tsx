@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { identifierInputProps } from '@/components/shared/forms/inputProps';
 import { SubmitFooter } from '@/components/shared/forms/SubmitFooter';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -74,9 +75,7 @@ export function DeleteAccountScreen() {
         control={form.control}
         name="confirmation"
         label={instruction}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...identifierInputProps}
         returnKeyType="done"
       />
       <Section title={t('settings.deletion.keepCopy')}>

@@ -8,7 +8,7 @@ import { Icon, IconTile, Row } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useAdapters } from '@/services/AdaptersContext';
 import { useActions } from '@/store';
-import { useTheme } from '@/theme';
+import { iconSizes, useTheme } from '@/theme';
 
 /** Saves the account's data as a JSON file and opens the share sheet on it. */
 export function ExportRow() {
@@ -39,7 +39,7 @@ export function ExportRow() {
         isExporting ? (
           <ActivityIndicator color={colors.accent} aria-hidden />
         ) : (
-          <Icon icon={Share} size={18} color="mutedText" />
+          <Icon icon={Share} size={iconSizes.l} color="mutedText" />
         )
       }
       disabled={isExporting}

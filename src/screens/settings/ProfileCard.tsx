@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/store';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '@/theme';
 
 import { getInitials } from './initials';
 
@@ -35,7 +35,7 @@ export function ProfileCard() {
             {signInEmail ?? t('settings.appleAccount')}
           </Text>
         </View>
-        <Icon icon={ChevronRight} size={18} color="mutedText" />
+        <Icon icon={ChevronRight} size={iconSizes.l} color="mutedText" />
       </Touchable>
     </Card>
   );

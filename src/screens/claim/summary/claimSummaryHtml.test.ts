@@ -1,15 +1,10 @@
 import { createI18n } from '@/i18n/createI18n';
 import { createDateFormatter } from '@/i18n/dateFormatter';
 
-import { buildFlight, buildItem, buildUser } from '../../../../test/builders';
+import { buildClaim, buildFlight, buildItem, buildUser } from '../../../../test/builders';
 import { buildClaimSummaryHtml } from './claimSummaryHtml';
 
-const CLAIM = {
-  arrivalDate: '2027-01-10',
-  fileReference: null,
-  reportedOn: null,
-  returnedOn: null,
-};
+const CLAIM = buildClaim();
 
 function buildHtml(fields = {}, language = 'en') {
   const { t } = createI18n(language);

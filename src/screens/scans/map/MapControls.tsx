@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, Icon, IconButton } from '@/components/ui';
-import { createThemedStyles, shadows, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, shadows, spacing } from '@/theme';
 
 interface MapControlsProps {
   pinCount: number;
@@ -22,7 +22,7 @@ export function MapControls({ pinCount, onShowList, onShowAll }: MapControlsProp
       <Chip
         label={label}
         aria-label={`${t('scans.map.list')}, ${label}`}
-        leading={<Icon icon={List} size={18} />}
+        leading={<Icon icon={List} size={iconSizes.l} />}
         style={styles.button}
         onPress={onShowList}
       />

@@ -16,7 +16,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
 import { formatMessage } from '@/i18n/formatMessage';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '@/theme';
 import type { LocatedScan } from '@/utils/scanLocation';
 
 import { SheetCloseButton } from './MapSheet';
@@ -58,7 +58,7 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
         <SheetCloseButton />
       </View>
       <View style={styles.position}>
-        <Icon icon={MapPin} size={14} color="accent" />
+        <Icon icon={MapPin} size={iconSizes.s} color="accent" />
         <Text variant="small" color="secondaryText" style={styles.flexible}>
           {t('scans.pin.age', { age: formatAge(scan.locatedAt) })} ·{' '}
           {formatAccuracy(t, scan.accuracyM)}

@@ -23,8 +23,6 @@ export interface ScanCluster {
   itemId: string | null;
 }
 
-export type ScanIndex = ReturnType<typeof createScanIndex>;
-
 /** Clusters `scans` for a map that is `mapWidth` points wide. */
 export function createScanIndex(scans: LocatedScan[], mapWidth: number) {
   const index = new Supercluster<{ scan: LocatedScan }, Pick<ScanCluster, 'itemId'>>({

@@ -8,13 +8,14 @@ import { StackHeader } from '@/components/shared/StackHeader';
 import { Icon, Illustration, RowGroup, SegmentedControl, Text } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/hooks/useLanguageChoice';
 import { useLanguage } from '@/i18n/useLanguage';
-import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, shadows, spacing } from '@/theme';
 
 import { ContactShareRow } from '../ContactShareRow';
 import { UnsentSharingNotice } from '../UnsentSharingNotice';
 import { PreviewItemCard } from './PreviewItemCard';
 import { PreviewMessageForm } from './PreviewMessageForm';
 
+const LOGO_SIZE = 24;
 const STATUSES = ['normal', 'lost'] as const;
 
 /** Draws the finder page from local state: loading the real page would record a scan. */
@@ -43,11 +44,11 @@ export function FinderPreviewScreen() {
         </Text>
         <View style={styles.page}>
           <View aria-hidden style={styles.pageHeader}>
-            <Illustration name="logo" size={24} />
+            <Illustration name="logo" size={LOGO_SIZE} />
             <Text variant="cardTitle" style={styles.brand}>
               Revoir
             </Text>
-            <Icon icon={Languages} size={16} color="link" />
+            <Icon icon={Languages} size={iconSizes.m} color="link" />
             <Text color="link">{LANGUAGE_NAMES[language]}</Text>
           </View>
           <PreviewItemCard isLost={status === 'lost'} />

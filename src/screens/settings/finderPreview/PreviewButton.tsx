@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '@/theme';
 
 const LABEL_COLORS = { primary: 'onPrimary', tinted: 'link', outline: 'link' } as const;
 
@@ -18,7 +18,7 @@ export function PreviewButton({ label, icon, variant }: PreviewButtonProps) {
   const color = LABEL_COLORS[variant];
   return (
     <View style={[styles.button, styles[variant]]}>
-      {icon && <Icon icon={icon} size={16} color={color} />}
+      {icon && <Icon icon={icon} size={iconSizes.m} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>

@@ -8,10 +8,11 @@ import { View } from 'react-native';
 import { ItemTile } from '@/components/shared/ItemTile';
 import { Card, Icon, Text } from '@/components/ui';
 import { useAccount } from '@/store';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, spacing } from '@/theme';
 
 import { PreviewButton } from './PreviewButton';
 
+const ITEM_TILE_SIZE = 72;
 const EXAMPLE_ITEM = { type: 'suitcase', colour: 'blue', photoId: null } as const;
 
 export function PreviewItemCard({ isLost }: { isLost: boolean }) {
@@ -25,14 +26,14 @@ export function PreviewItemCard({ isLost }: { isLost: boolean }) {
     <Card>
       {isLost && (
         <View style={styles.lostBanner}>
-          <Icon icon={TriangleAlert} size={18} color="onPrimary" />
+          <Icon icon={TriangleAlert} size={iconSizes.l} color="onPrimary" />
           <Text variant="label" color="onPrimary" style={styles.flexible}>
             {t('settings.preview.page.lost-banner')}
           </Text>
         </View>
       )}
       <View style={styles.item}>
-        <ItemTile item={EXAMPLE_ITEM} size={72} />
+        <ItemTile item={EXAMPLE_ITEM} size={ITEM_TILE_SIZE} />
         <View style={styles.flexible}>
           <Text variant="heading">{t('settings.preview.itemTitle')}</Text>
           <Text variant="small" color="secondaryText">
