@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppErrorCode } from '@/api/appError';
+import { AppError, type AppErrorCode } from '@/api/appError';
 import { createMutex } from '@/utils/concurrency';
 
 import type { QueueEntry } from './queue/queueEntry';
@@ -62,13 +62,26 @@ export function createUserStore(storage: UserStorage, storedState: StoredUserSta
     await Promise.all(changed.map((name) => reportFailure(storage.write(name, snapshot[name]))));
   }
 
+  async function loadQueue() {
+    if (store.getState().isQueueLoaded) return;
+    const { queue, ...status } = await storage.readQueue();
+    setData(store.getState().snapshot, queue);
+    store.setState(status);
+  }
+
   return {
     ...store,
     updateSnapshot,
 
+    /** Reads the stored queue again if reading it failed at launch. */
+    retryQueueLoad: () => runQueueUpdate(loadQueue),
+
     /** Takes effect only once it is stored. Otherwise it rejects with `storage_failed`. */
     commitQueueUpdate(update: QueueUpdate) {
       return runQueueUpdate(async () => {
+        await loadQueue();
+        // Writing now would overwrite the operations that could not be read.
+        if (!store.getState().isQueueLoaded) throw new AppError('storage_failed');
         const queue = update(store.getState().queue);
         await storage.write('queue', queue);
         setData(store.getState().snapshot, queue);

@@ -15,7 +15,11 @@ function createMemoryStorage() {
   const storage = {
     values: new Map(),
     isFull: false,
-    getItem: async (key) => storage.values.get(key) ?? null,
+    unreadableKey: null,
+    async getItem(key) {
+      if (key === storage.unreadableKey) throw new Error('disk I/O error');
+      return storage.values.get(key) ?? null;
+    },
     async setItem(key, value) {
       if (storage.isFull) throw new Error('database or disk is full');
       storage.values.set(key, value);

@@ -11,7 +11,7 @@ interface SyncNoticesProps {
   operationKey?: string;
 }
 
-/** The offline banner, and the notices for rejected changes and a full device. */
+/** The offline banner, and the notices for rejected changes and a storage failure. */
 export function SyncNotices({ operationKey }: SyncNoticesProps) {
   const { t } = useTranslation();
   const { hasStorageFailure } = useSyncStatus();

@@ -6,7 +6,7 @@ export const sync = {
   lastSync: 'Last synced: {{stamp}}',
   neverSynced: 'Not synced yet',
   storageFailure:
-    'Your phone is out of space, so some information won’t be available offline. Free up some space.',
+    'Your phone couldn’t store or read some of Revoir’s data. Check your latest changes, and free up space if it’s low.',
   rejectedCount_one: '{{count}} change wasn’t saved',
   rejectedCount_other: '{{count}} changes weren’t saved',
   review: 'Review',

@@ -9,7 +9,7 @@ export const sync: Translation<typeof english> = {
   lastSync: 'Dernière synchronisation : {{stamp}}',
   neverSynced: 'Pas encore synchronisé',
   storageFailure:
-    'Votre téléphone manque d’espace : certaines informations ne seront pas disponibles hors ligne. Libérez de l’espace.',
+    'Votre téléphone n’a pas pu enregistrer ou lire certaines données de Revoir. Vérifiez vos dernières modifications et libérez de l’espace si nécessaire.',
   rejectedCount_one: '{{count}} modification non enregistrée',
   rejectedCount_other: '{{count}} modifications non enregistrées',
   review: 'Vérifier',

@@ -1,10 +1,13 @@
+import { AppError } from '@/api/appError';
 import type { Message, NewMessage } from '@/api/types';
 
 import { getTimestamp, type ActionContext } from './actionContext';
 
 export function createScanActions({ store, queue, createId }: ActionContext) {
   return {
-    sendMessage(scanId: string, { text = null, preset = null }: Omit<NewMessage, 'id'>) {
+    async sendMessage(scanId: string, { text = null, preset = null }: Omit<NewMessage, 'id'>) {
+      const scan = store.getState().view.scans.scans.find(({ id }) => id === scanId);
+      if (!scan) throw new AppError('not_found');
       const message: Message = {
         id: createId(),
         scanId,
@@ -13,7 +16,7 @@ export function createScanActions({ store, queue, createId }: ActionContext) {
         preset,
         at: getTimestamp(),
       };
-      return queue.enqueue({ type: 'sendMessage', payload: { message } });
+      await queue.enqueue({ type: 'sendMessage', payload: { itemId: scan.itemId, message } });
     },
 
     /** Marks as read the finder's messages that are on this device, and no later one. */

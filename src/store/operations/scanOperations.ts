@@ -5,8 +5,9 @@ import { containsId, replaceById, type UserData } from '../userData';
 import { defineOperation } from './operationDefinition';
 
 export const scanOperations = {
-  sendMessage: defineOperation<{ message: Message }>({
-    getTargetKeys: ({ message }) => [`messages/${message.id}`],
+  sendMessage: defineOperation<{ itemId: string; message: Message }>({
+    // Deleting the item deletes its conversations, so the deletion must wait for the message.
+    getTargetKeys: ({ itemId, message }) => [`items/${itemId}/messages/${message.id}`],
     getRelatedKeys: ({ message }) => [`scans/${message.scanId}/conversation`],
     apply(data, { message }) {
       const conversation = data.conversations[message.scanId] ?? {

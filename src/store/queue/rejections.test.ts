@@ -1,4 +1,4 @@
-import { buildItem } from '../../../test/builders';
+import { buildItem, buildScan } from '../../../test/builders';
 import { neverRespond, respondWithError } from '../../../test/fakes/stubServer';
 import { advanceClock, installFakeClock, startSignedInApp } from '../../../test/testApp';
 
@@ -8,7 +8,7 @@ let app;
 let stopRejecting;
 
 beforeEach(async () => {
-  app = await startSignedInApp({ items: [buildItem()] });
+  app = await startSignedInApp({ items: [buildItem()], scans: [buildScan()] });
 });
 
 describe('a tag link submitted online', () => {
@@ -141,4 +141,28 @@ test('a refused reply is kept when another reply is sent', async () => {
   expect(app.state.queue).toMatchObject([
     { operation: { payload: { message: { text: 'First' } } } },
   ]);
+});
+
+test("a queued reply is sent before its item's deletion", async () => {
+  app.server.override('POST .*/messages$', neverRespond);
+  await app.actions.sendMessage('scan', { text: 'Keep it' });
+
+  await app.actions.deleteItem('suitcase');
+  await advanceClock();
+
+  expect(app.state.queue.map(({ operation }) => operation.type)).toEqual([
+    'sendMessage',
+    'deleteItem',
+  ]);
+});
+
+test('deleting an item removes its rejected replies', async () => {
+  app.server.override('POST .*/messages$', () => respondWithError(409, 'conversation_closed'));
+  await app.actions.sendMessage('scan', { text: 'Keep it' });
+  await advanceClock();
+
+  await app.actions.deleteItem('suitcase');
+  await advanceClock();
+
+  expect(app.state.queue).toEqual([]);
 });

@@ -59,6 +59,55 @@ describe('at launch', () => {
   });
 });
 
+test('a corrupt queue does not block later writes', async () => {
+  app.device.storage.values.set('user/ana/queue', '{"version":1,"val');
+  app.device.setConnected(false);
+  await app.relaunch();
+
+  await app.actions.setItemStatus('suitcase', 'lost');
+
+  expect(app.state.view.items[0].status).toBe('lost');
+});
+
+describe('after reading the queue failed at launch', () => {
+  const listOperationTypes = () => app.state.queue.map(({ operation }) => operation.type);
+
+  beforeEach(async () => {
+    app.device.setConnected(false);
+    await app.actions.setPhoto('suitcase', 'data:image/jpeg;base64,AAAA');
+    app.device.storage.unreadableKey = 'user/ana/queue';
+    await app.relaunch();
+    await advanceClock();
+  });
+
+  test('a write is refused while the queue stays unreadable', async () => {
+    await expect(app.actions.setItemStatus('suitcase', 'lost')).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+  });
+
+  test('a later write is appended to the stored operations', async () => {
+    app.device.storage.unreadableKey = null;
+
+    await app.actions.setItemStatus('suitcase', 'lost');
+
+    expect(listOperationTypes()).toEqual(['setPhoto', 'setItemStatus']);
+  });
+
+  test('a refresh loads the stored operations', async () => {
+    app.device.storage.unreadableKey = null;
+
+    await app.actions.refresh();
+    await advanceClock();
+
+    expect(listOperationTypes()).toEqual(['setPhoto']);
+  });
+
+  test('a pending photo is not deleted', () => {
+    expect(app.device.photoStore.files.size).toBe(1);
+  });
+});
+
 describe('after the session expired', () => {
   beforeEach(async () => {
     const restore = app.server.override('PATCH', () => respondWithError(401, 'session_expired'));

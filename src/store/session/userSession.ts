@@ -77,6 +77,7 @@ export function createUserSession({
   async function refresh() {
     if (signal.aborted) return;
     if (store.getState().isConnected) liveUpdates.connect();
+    void store.retryQueueLoad();
     sender.sendNow();
     void pushRegistration.update();
     await synchronizer.fetchCollections(COLLECTIONS);

@@ -4,7 +4,7 @@ import { createMutex } from '@/utils/concurrency';
 import type { KeyValueStorage } from '../environment';
 import type { QueueEntry } from '../queue/queueEntry';
 import { COLLECTIONS, createEmptyUserData, type UserData } from '../userData';
-import { readValue, writeValue } from './versionedValue';
+import { isCorruptValueError, readValue, writeValue } from './versionedValue';
 
 interface StoredValues extends UserData {
   queue: QueueEntry[];
@@ -16,6 +16,8 @@ const STORED_NAMES: readonly (keyof StoredValues)[] = [...COLLECTIONS, 'queue', 
 export interface StoredUserState {
   snapshot: UserData;
   queue: QueueEntry[];
+  /** False after a failed read. The stored queue may then hold operations that `queue` lacks. */
+  isQueueLoaded: boolean;
   lastSyncAt: string | null;
   hasStorageFailure: boolean;
 }
@@ -37,16 +39,18 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     return read(name).catch(() => null);
   }
 
+  /** A corrupt queue counts as empty, since it would otherwise block every later write. */
   async function readQueue() {
     try {
-      return { queue: (await read('queue')) ?? [], hasStorageFailure: false };
-    } catch {
-      return { queue: [], hasStorageFailure: true };
+      return { queue: (await read('queue')) ?? [], isQueueLoaded: true, hasStorageFailure: false };
+    } catch (error) {
+      return { queue: [], isQueueLoaded: isCorruptValueError(error), hasStorageFailure: true };
     }
   }
 
   return {
     readAccount: () => readCache('account'),
+    readQueue,
 
     async readState(account: User): Promise<StoredUserState> {
       const entries = await Promise.all(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError } from '@/api/appError';
+import { AppError, toAppError } from '@/api/appError';
 
 import type { KeyValueStorage } from '../environment';
 
@@ -19,6 +19,12 @@ export async function readValue<Value>(storage: Storage, key: string): Promise<V
   } catch (cause) {
     throw new AppError('storage_failed', { cause });
   }
+}
+
+/** True when `readValue` read the value but could not parse it, so reading again cannot help. */
+export function isCorruptValueError(error: unknown): boolean {
+  const { cause } = toAppError(error);
+  return cause instanceof SyntaxError || cause instanceof z.ZodError;
 }
 
 export async function writeValue(storage: Storage, key: string, value: unknown): Promise<void> {

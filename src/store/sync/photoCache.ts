@@ -29,7 +29,7 @@ export function createPhotoCache(
       const state = store.getState();
       if (importingPhotoIds.has(photoId) || isPhotoReferenced(state, photoId)) {
         if (!state.photoUris[photoId]) await publishUri(photoId);
-      } else {
+      } else if (state.isQueueLoaded) {
         await photoStore.deletePhoto({ userId, photoId });
       }
     }
