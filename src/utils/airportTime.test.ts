@@ -13,3 +13,17 @@ test('a time zone that the device lacks gives a time marked as UTC', () => {
     isUtcFallback: true,
   });
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['11/01/2027, 2:05\u202fpm', '14:05'],
+  ['11/01/2027, 12:05 pm', '12:05'],
+  ['11/01/2027 at 12:05 AM', '00:05'],
+])('reads %p, which an iPhone set to a 12-hour clock can format, as %s', (text, time) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(() => text);
+  expect(toAirportTime('2027-01-11T13:05:00Z', 'Europe/Paris')).toMatchObject({
+    date: '2027-01-11',
+    time,
+  });
+});

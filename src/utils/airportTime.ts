@@ -14,11 +14,20 @@ const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 export function toAirportTime(instant: string, timeZone: string): AirportTime {
   const format = getFormat(timeZone);
   if (!format) return { ...toAirportTime(instant, 'UTC'), isUtcFallback: true };
-  const parts = format.formatToParts(new Date(instant));
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}`, isUtcFallback: false };
+  return { ...parseFormattedTime(format.format(new Date(instant))), isUtcFallback: false };
+}
+
+/**
+ * Reads "31/01/2027, 14:05". Hermes's `formatToParts` is unreliable on iOS, where the device's
+ * 12-hour setting can also override `hourCycle` and give "2:05 pm".
+ */
+function parseFormattedTime(text: string) {
+  const [day, month, year, hourDigits, minute] = text.match(/\d+/g) ?? [];
+  const dayPeriod = /[ap]m/i.exec(text)?.[0].toLowerCase();
+  const hour = dayPeriod
+    ? (Number(hourDigits) % 12) + (dayPeriod === 'pm' ? 12 : 0)
+    : Number(hourDigits);
+  return { date: `${year}-${month}-${day}`, time: `${String(hour).padStart(2, '0')}:${minute}` };
 }
 
 /** Null for a zone that is newer than the device's database, such as Europe/Kyiv on Android 11. */
