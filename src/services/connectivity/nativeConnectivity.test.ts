@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNativeConnectivity } from './nativeConnectivity';
 
@@ -16,4 +17,10 @@ test.each([
 test("disables NetInfo's requests to a third party", () => {
   createNativeConnectivity();
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+test('reads the state again when the app returns to the foreground', () => {
+  createNativeConnectivity();
+  AppState.addEventListener.mock.lastCall[1]('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
