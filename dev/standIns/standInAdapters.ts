@@ -33,6 +33,8 @@ export const standInAdapters: Adapters = {
   photoStore: photoStoreStandIn,
   pushDevice: pushStandIn,
   reminders: reminderStandIn,
+  // The preview has no system views whose scheme could differ from the app's.
+  systemAppearance: { setColorScheme() {} },
   systemLinks: {
     canOpenFindMy: async () => useDeviceStore.getState().hasFindMy,
     openFindMy: async () => recordSystemEvent({ type: 'openFindMy' }),

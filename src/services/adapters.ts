@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { SystemAppearance } from './appearance/systemAppearance';
 import type { AppleSignInService } from './appleSignIn/appleSignInService';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crashReports/crashReporter';
@@ -26,6 +27,7 @@ export interface Adapters {
   photoStore: PhotoStore;
   pushDevice: PushDevice;
   reminders: ReminderScheduler;
+  systemAppearance: SystemAppearance;
   systemLinks: SystemLinks;
   tokenStorage: TokenStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from './adapters';
+import { nativeSystemAppearance } from './appearance/nativeSystemAppearance';
 import { nativeAppleSignInService } from './appleSignIn/nativeAppleSignInService';
 import { createNativeConnectivity } from './connectivity/nativeConnectivity';
 import { createNativeCrashReporter } from './crashReports/nativeCrashReporter';
@@ -28,6 +29,7 @@ export function createNativeAdapters(): Adapters {
     photoStore: nativePhotoStore,
     pushDevice: createNativePushDevice(),
     reminders: nativeReminderScheduler,
+    systemAppearance: nativeSystemAppearance,
     systemLinks: nativeSystemLinks,
     tokenStorage: nativeTokenStorage,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

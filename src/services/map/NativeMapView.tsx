@@ -48,8 +48,10 @@ export function NativeMapView({ ref, isInteractive = true, ...props }: MapViewPr
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
         initialRegion={props.initialRegion}
+        // Google's own colour scheme otherwise follows the system, not the app's setting.
+        userInterfaceStyle={props.colorScheme}
         customMapStyle={MAP_STYLES[props.colorScheme]}
-        // Android dereferences the map to set its padding, even before it exists.
+        // Android defers an earlier padding to the next layout, which may never come.
         mapPadding={isReady ? props.padding : undefined}
         moveOnMarkerPress={false}
         pitchEnabled={false}
