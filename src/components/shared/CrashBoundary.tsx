@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
 
   componentDidCatch(error: unknown) {
     this.props.crashReporter.recordError(error);
+    // After a crash at launch, the navigator never hides it.
+    hideSplashScreen();
   }
 
   render() {
