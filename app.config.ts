@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
 import { version } from './package.json';
@@ -28,6 +29,18 @@ function readApiUrl(): string {
 function readMapsKey(name: string): string | undefined {
   if (!env[name] && !isDevelopment) throw new Error(`${name} is required in a release build.`);
   return env[name];
+}
+
+/** Android's default of 6 MB can fill with the cache alone, which would block the write queue. */
+function withAsyncStorageSize(config: ExpoConfig, sizeMb: number): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(config, (gradle) => {
+    gradle.modResults = [
+      ...gradle.modResults.filter((entry) => entry.type !== 'property' || entry.key !== key),
+      { type: 'property', key, value: String(sizeMb) },
+    ];
+    return gradle;
+  });
 }
 
 const config: ExpoConfig = {
@@ -118,9 +131,11 @@ const config: ExpoConfig = {
         nfcPermission: englishTexts.ios.NFCReaderUsageDescription,
         // The App Store rejects an upload that has the NDEF entitlement.
         includeNdefEntitlement: false,
+        // iOS detects an NFC Forum Type 4 tag only if its NDEF application is listed.
+        selectIdentifiers: ['D2760000850101'],
       },
     ],
   ],
 };
 
-export default config;
+export default withAsyncStorageSize(config, 64);

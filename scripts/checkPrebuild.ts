@@ -19,6 +19,7 @@ const REQUIRED_TEXTS = {
     'NFCReaderUsageDescription',
     'NSCameraUsageDescription',
     '<string>findmy</string>',
+    '<string>D2760000850101</string>',
   ],
   [ENTITLEMENTS]: [
     '<string>TAG</string>',
@@ -39,6 +40,7 @@ const REQUIRED_TEXTS = {
     'default_notification_channel_id',
     PLACEHOLDER_SETTINGS.GOOGLE_MAPS_ANDROID_API_KEY,
   ],
+  'android/gradle.properties': ['AsyncStorage_db_size_in_MB=64'],
   'android/app/build.gradle': ['com.google.firebase.crashlytics'],
 };
 
