@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -63,7 +63,8 @@ function TabButton({ label, icon, unreadCount, isSelected, onPress }: TabButtonP
   const hasUnread = unreadCount > 0;
   return (
     <Touchable
-      role="tab"
+      // VoiceOver gives the tab role no trait, and would read the tab as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       aria-label={
         hasUnread ? `${label}, ${t('common.unreadCount', { count: unreadCount })}` : label

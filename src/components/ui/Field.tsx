@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { radii, spacing, tones, useTheme, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useErrorAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -6,6 +6,9 @@ import { playSelectionHaptic } from '@/utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The segments share one line, in a header also with its title. */
+const MAX_LABEL_SCALE = 1.3;
+
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
@@ -40,7 +43,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="label" color={isSelected ? 'text' : 'secondaryText'}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'secondaryText'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,6 +1,7 @@
 import { isAfter } from 'date-fns/isAfter';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Item } from '@/api/types';
 import { ItemGate } from '@/components/shared/ItemGate';
@@ -29,6 +30,7 @@ export function ItemDetailScreen({ route }: RootScreenProps<'ItemDetail'>) {
 
 function ItemDetail({ item }: { item: Item }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const refreshFlights = useFlightRefresh();
@@ -41,7 +43,9 @@ function ItemDetail({ item }: { item: Item }) {
     <View style={styles.frame}>
       <ItemDetailHeader item={item} isCollapsed={isCollapsed} />
       <ScrollView
-        refreshControl={<SyncRefreshControl task={refreshFlights} />}
+        refreshControl={
+          <SyncRefreshControl task={refreshFlights} progressViewOffset={insets.top} />
+        }
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)

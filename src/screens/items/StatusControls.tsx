@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Item, ItemStatus } from '@/api/types';
 import { Button, Notice } from '@/components/ui';
@@ -33,7 +34,10 @@ export function StatusControls({ item }: { item: Item }) {
 
   async function changeStatus(status: ItemStatus) {
     const isStored = await runAction(setItemStatus(item.id, status));
-    if (isStored) playOutcomeHaptic(status === 'lost' ? 'warning' : 'success');
+    if (!isStored) return;
+    playOutcomeHaptic(status === 'lost' ? 'warning' : 'success');
+    // The pressed button is replaced, so a screen reader would otherwise report no result.
+    AccessibilityInfo.announceForAccessibility(t(`common.itemStatuses.${status}`));
   }
 
   return (

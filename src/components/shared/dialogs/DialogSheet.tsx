@@ -35,7 +35,10 @@ export function DialogSheet({ content, onClose }: DialogSheetProps) {
   const { title, message, cancelLabel, options, layout } = content;
 
   return (
-    <View style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+    <View
+      style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
+      onAccessibilityEscape={() => onClose(null)}
+    >
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
