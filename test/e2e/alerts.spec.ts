@@ -1,6 +1,14 @@
-import { expect, recordScan, test, waitForMail, waitForMailedCode } from './support';
-import { getExactButton, getField, openSettings } from './support/accountSteps';
-import { pressDialogButton } from './support/itemSteps';
+import {
+  expect,
+  getExactButton,
+  getField,
+  pressDialogButton,
+  recordScan,
+  test,
+  waitForMail,
+  waitForMailedCode,
+} from './support';
+import { openSettings } from './support/accountSteps';
 
 test('a confirmed address receives an email for a scan', async ({ page, phone, owner, t }) => {
   const { tagCode } = await owner.createTaggedItem({ name: 'Cello case' });
@@ -27,7 +35,7 @@ test('email alerts can be turned off', async ({ page, phone, owner, t }) => {
   await getExactButton(page, name).click();
   await pressDialogButton(page, name);
 
-  await expect.poll(() => owner.sendRequest('GET', '/account')).toMatchObject({ alertEmail: null });
+  await expect.poll(() => owner.getAccount()).toMatchObject({ alertEmail: null });
 });
 
 test('the notification toggle is saved to the account', async ({ page, phone, owner, t }) => {
@@ -36,9 +44,7 @@ test('the notification toggle is saved to the account', async ({ page, phone, ow
 
   await page.getByRole('switch', { name: t('settings.alerts.notifications') }).click();
 
-  await expect
-    .poll(() => owner.sendRequest('GET', '/account'))
-    .toMatchObject({ notificationsEnabled: false });
+  await expect.poll(() => owner.getAccount()).toMatchObject({ notificationsEnabled: false });
 });
 
 test('a denied permission shows a banner that opens the system settings', async ({
@@ -65,7 +71,5 @@ test('allowing notifications on a new phone registers its push token', async ({
   await phone.openApp(owner, { notificationPermission: 'undetermined' });
   await openSettings(page, t, t('settings.permission.allow'));
 
-  await expect
-    .poll(() => owner.sendRequest('GET', '/account'))
-    .toMatchObject({ pushTokens: [owner.pushToken] });
+  await expect.poll(() => owner.getAccount()).toMatchObject({ pushTokens: [owner.pushToken] });
 });

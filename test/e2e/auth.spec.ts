@@ -1,11 +1,15 @@
-import { createEmailAddress, expect, test, waitForMailedCode } from './support';
 import {
+  createEmailAddress,
+  expect,
+  getButton,
   getExactButton,
   getField,
-  overrideServiceInfo,
-  submitSignIn,
-  submitSignUp,
-} from './support/accountSteps';
+  getHeading,
+  pressButton,
+  test,
+  waitForMailedCode,
+} from './support';
+import { overrideServiceInfo, submitSignIn, submitSignUp } from './support/accountSteps';
 
 test('an email typed with capitals and spaces signs in', async ({ page, phone, owner, t }) => {
   await phone.openApp();
@@ -39,20 +43,20 @@ test('signing up with an existing email offers sign-in', async ({ page, phone, o
 
   await expect(page.getByRole('alert')).toContainText(t('errors.account_exists'));
   await getExactButton(page, t('auth.signUp.signInInstead')).click();
-  await expect(page.getByRole('heading', { name: t('auth.signIn.title') })).toBeVisible();
+  await expect(getHeading(page, t('auth.signIn.title'))).toBeVisible();
   await expect(getField(page, t('auth.fields.email'))).toHaveValue(owner.email);
 });
 
 test('a first Apple sign-in opens onboarding with the name', async ({ page, phone, t }) => {
   await phone.openApp();
 
-  await page.getByRole('button', { name: 'Apple' }).click();
+  await pressButton(page, 'Apple');
 
   await expect(getField(page, t('auth.fields.name'))).toHaveValue('Alex Moreau');
 });
 
 test('the Apple button goes when the service lacks Apple sign-in', async ({ page, phone, t }) => {
-  const appleButton = page.getByRole('button', { name: 'Apple' });
+  const appleButton = getButton(page, 'Apple');
   await phone.openApp();
   await expect(appleButton).toBeVisible();
 
@@ -85,7 +89,7 @@ test('the language chosen before sign-up carries into onboarding', async ({ page
   await phone.openApp();
 
   await getExactButton(page, 'Français').click();
-  await page.getByRole('button', { name: 'Créer un compte' }).click();
+  await pressButton(page, 'Créer un compte');
   await getExactButton(page, 'Créer mon compte').waitFor();
   await getField(page, 'E-mail').fill(createEmailAddress());
   await page.keyboard.press('Enter');

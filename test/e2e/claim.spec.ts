@@ -1,6 +1,17 @@
-import { CDG_AIRPORT, expect, recordScan, test, type Owner, type Phone } from './support';
+import {
+  CDG_AIRPORT,
+  expect,
+  getButton,
+  getCalendarDate,
+  pressButton,
+  pressDialogButton,
+  recordScan,
+  test,
+  type Owner,
+  type Phone,
+} from './support';
 import { insertScans } from './support/scanHistory';
-import { getCalendarDate, openClaimScreen } from './support/scanScreens';
+import { openClaimScreen } from './support/scanSteps';
 
 const ITEM_NAME = 'Blue suitcase';
 
@@ -45,9 +56,9 @@ test('starting a claim saves its flight, date and file reference', async ({
   await phone.openApp(owner);
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Start a claim' }).click();
+  await pressButton(page, 'Start a claim');
   await page.getByRole('textbox', { name: 'Airline file reference' }).fill('cdg af 28417');
-  await page.getByRole('button', { name: 'Start claim' }).click();
+  await pressButton(page, 'Start claim');
 
   await expect(page.getByText('Claim open since')).toBeVisible();
   const claim = { flightId: flight.id, arrivalDate: flight.date, fileReference: 'CDGAF28417' };
@@ -59,10 +70,10 @@ test('brand and contents are saved on the item', async ({ page, phone, owner, t 
   await phone.openApp(owner);
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Add brand and contents' }).click();
+  await pressButton(page, 'Add brand and contents');
   await page.getByRole('textbox', { name: 'Brand' }).fill(' Delsey ');
   await page.getByRole('textbox', { name: 'Contents' }).fill('Ski boots');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect
     .poll(() => owner.listItems())
@@ -82,7 +93,7 @@ test('the return date replaces the loss reminder with the complaint reminders', 
     .toEqual([getCalendarDate(18), expect.any(String)]);
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Day it came back' }).click();
+  await pressButton(page, 'Day it came back');
   await phone.chooseDateOrTime(getCalendarDate(0));
 
   await expect
@@ -127,8 +138,8 @@ test('the PDF lists every scan since the loss, without a finder’s position or 
   await phone.openApp(owner);
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Save as PDF' }).click();
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Save as PDF');
+  await pressButton(page, 'Share PDF');
 
   const { fileName, content } = await phone.waitForDocument();
   expect(content?.match(/<li>/g)).toHaveLength(601);
@@ -143,10 +154,10 @@ test('the PDF embeds the item’s photo', async ({ page, phone, owner, t }) => {
   form.set('file', new Blob([await page.screenshot()], { type: 'image/png' }));
   await owner.sendRequest('PUT', `/items/${item.id}/photo`, form);
   await phone.openApp(owner);
-  await expect(page.getByRole('button', { name: ITEM_NAME }).locator('img')).toBeAttached();
+  await expect(getButton(page, ITEM_NAME).locator('img')).toBeAttached();
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Save as PDF' }).click();
+  await pressButton(page, 'Save as PDF');
 
   expect((await phone.waitForDocument()).content).toContain('src="data:image/jpeg;base64,');
 });
@@ -162,7 +173,7 @@ test('a PDF made offline says that its list of scans is partial', async ({
   await openClaimScreen(page, t, ITEM_NAME);
   await phone.updateSettings({ network: 'offline' });
 
-  await page.getByRole('button', { name: 'Save as PDF' }).click();
+  await pressButton(page, 'Save as PDF');
 
   expect((await phone.waitForDocument()).content).toContain('Partial list');
 });
@@ -179,8 +190,8 @@ test('closing a claim cancels its reminders and keeps those of other claims', as
   await phone.openApp(owner);
   await openClaimScreen(page, t, ITEM_NAME);
 
-  await page.getByRole('button', { name: 'Close claim' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close claim' }).click();
+  await pressButton(page, 'Close claim');
+  await pressDialogButton(page, 'Close claim');
 
   await expect
     .poll(async () => (await phone.getState()).reminders.map(({ itemId }) => itemId))

@@ -1,5 +1,5 @@
-import { expect, getTagUrl, test } from './support';
-import { getExactButton, getField, openSettings } from './support/accountSteps';
+import { expect, getExactButton, getField, getTagUrl, test } from './support';
+import { openSettings } from './support/accountSteps';
 
 const PHONE_NUMBER = '+33639981234';
 const CONTACT_EMAIL = 'camille.martin@example.com';
@@ -16,7 +16,7 @@ test('acceptance check 4: with only the phone shared, a finder sees no email', a
   await openSettings(page, t);
 
   await page.getByRole('switch', { name: t('auth.fields.sharePhone') }).click();
-  await expect.poll(() => owner.sendRequest('GET', '/account')).toMatchObject({ sharePhone: true });
+  await expect.poll(() => owner.getAccount()).toMatchObject({ sharePhone: true });
   const finderPage = await openFinderPage(getTagUrl(tagCode));
 
   await expect(finderPage.getByText(PHONE_NUMBER)).toBeVisible();
@@ -72,7 +72,7 @@ test('saving details keeps a change made on another phone', async ({
   await getExactButton(page, t('common.save')).click();
 
   await expect
-    .poll(() => owner.sendRequest('GET', '/account'))
+    .poll(() => owner.getAccount())
     .toMatchObject({ displayName: 'Camille Durand', sharePhone: false });
 });
 

@@ -1,5 +1,16 @@
-import { CDG_AIRPORT, expect, getTagUrl, postFinderForm, recordScan, test } from './support';
-import { openLatestScan, sendReply } from './support/scanScreens';
+import {
+  CDG_AIRPORT,
+  expect,
+  getButton,
+  getExactButton,
+  getHeading,
+  getTagUrl,
+  postFinderForm,
+  pressButton,
+  recordScan,
+  test,
+} from './support';
+import { openLatestScan, sendReply } from './support/scanSteps';
 
 test.describe('a notification tap', () => {
   test('opens a scan that has no location', async ({ page, phone, owner }) => {
@@ -20,7 +31,7 @@ test.describe('a notification tap', () => {
     await phone.tapNotification(await phone.waitForPush());
     await page.getByRole('log').getByRole('button', { name: 'Location shared' }).click();
 
-    await expect(page.getByRole('heading', { name: 'Blue suitcase' })).toBeVisible();
+    await expect(getHeading(page, 'Blue suitcase')).toBeVisible();
     await expect(page.getByTestId('map-accuracy-circle')).toBeVisible();
   });
 
@@ -83,7 +94,7 @@ test.describe('for an owner who reads French', () => {
     await phone.openApp(owner);
     await openLatestScan(phone, owner);
 
-    await page.getByRole('button', { name: 'Gardez-le en lieu sûr' }).click();
+    await pressButton(page, 'Gardez-le en lieu sûr');
 
     await expect(finderPage.getByRole('log')).toContainText('Please keep it safe');
   });
@@ -99,9 +110,9 @@ test('an unread message marks the Dashboard and the tab until it is read', async
   await recordScan(tagCode, { message: 'It is at belt 4' });
   await expect(page.getByRole('tab', { name: 'Scans, 1 unread message' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Message from the finder' }).click();
+  await pressButton(page, 'Message from the finder');
   await expect.poll(() => owner.listScans()).toMatchObject([{ unreadCount: 0 }]);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('tab', { name: 'Scans', exact: true })).toBeVisible();
   await expect(page.getByText('Message from the finder')).toBeHidden();
@@ -138,12 +149,12 @@ test.describe('in an open conversation', () => {
   });
 
   test('"Call me" is offered only while the phone number is shared', async ({ page, owner }) => {
-    await expect(page.getByRole('button', { name: 'Thank you' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Call me' })).toBeHidden();
+    await expect(getButton(page, 'Thank you')).toBeVisible();
+    await expect(getButton(page, 'Call me')).toBeHidden();
 
     await owner.updateAccount({ sharePhone: true });
 
-    await expect(page.getByRole('button', { name: 'Call me' })).toBeVisible();
+    await expect(getButton(page, 'Call me')).toBeVisible();
   });
 
   test('a reply written offline waits, and is sent once online', async ({ page, phone, t }) => {
@@ -170,7 +181,7 @@ test.describe('in an open conversation', () => {
 
   test('the limit is 500 characters, with an emoji as one', async ({ page }) => {
     const composer = page.getByRole('textbox', { name: 'Write a reply' });
-    const sendButton = page.getByRole('button', { name: 'Send', exact: true });
+    const sendButton = getExactButton(page, 'Send');
     await composer.fill('🧳'.repeat(500));
     await expect(sendButton).toBeEnabled();
 
@@ -184,8 +195,8 @@ test.describe('in an open conversation', () => {
     const composer = page.getByRole('textbox', { name: 'Write a reply' });
     await composer.fill('Is it still');
 
-    await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Keep editing');
 
     await expect(composer).toHaveValue('Is it still');
   });
@@ -205,7 +216,7 @@ test.describe('in an open conversation', () => {
   });
 
   test('"Mark found" sets the item’s status', async ({ page, owner }) => {
-    await page.getByRole('button', { name: 'Mark found' }).click();
+    await pressButton(page, 'Mark found');
 
     await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'found' }]);
   });
@@ -215,10 +226,10 @@ test.describe('in an open conversation', () => {
     owner,
     openFinderPage,
   }) => {
-    await page.getByRole('button', { name: 'More actions' }).click();
-    await page.getByRole('button', { name: 'Close conversation' }).click();
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Close conversation');
     await expect(page.getByText('Close this conversation?')).toBeVisible();
-    await page.getByRole('button', { name: 'Close conversation' }).click();
+    await pressButton(page, 'Close conversation');
 
     await expect(page.getByText('Conversation closed')).toBeVisible();
     await expect(page.getByRole('textbox')).toBeHidden();

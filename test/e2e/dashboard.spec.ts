@@ -1,4 +1,4 @@
-import { expect, getTagUrl, test } from './support';
+import { expect, getButton, getHeading, getTagUrl, test } from './support';
 
 test('acceptance check 1: a new account sees the empty state and the Add item button', async ({
   page,
@@ -7,8 +7,8 @@ test('acceptance check 1: a new account sees the empty state and the Add item bu
 }) => {
   await phone.openApp(owner);
 
-  await expect(page.getByRole('heading', { name: 'Add your first item' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add item' })).toBeVisible();
+  await expect(getHeading(page, 'Add your first item')).toBeVisible();
+  await expect(getButton(page, 'Add item')).toBeVisible();
 });
 
 test('a scan appears on the open Dashboard without a refresh or a push', async ({

@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { apiUrl, CDG_AIRPORT, expect, getTagUrl, test } from './support';
+import {
+  apiUrl,
+  CDG_AIRPORT,
+  expect,
+  getButton,
+  getHeading,
+  getTagUrl,
+  pressButton,
+  test,
+} from './support';
 
 const CONFIRMATION = 'Thank you. The owner can see it in their app.';
 const GEOLOCATION = { latitude: CDG_AIRPORT.lat, longitude: CDG_AIRPORT.lng, accuracy: 25 };
 
 const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Message' });
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 test('the page loads without a subresource or a policy violation', async ({ page, owner }) => {
   const { tagCode } = await owner.createTaggedItem();
@@ -30,13 +38,13 @@ test('a typed code opens the page of its tag', async ({ owner, openFinderPage })
     .fill(tagCode.toLowerCase().replace('-', ' '));
   await pressButton(page, 'Continue');
 
-  await expect(page.getByRole('heading', { name: 'Blue suitcase' })).toBeVisible();
+  await expect(getHeading(page, 'Blue suitcase')).toBeVisible();
 });
 
 test('a conversation works without JavaScript', async ({ owner, openFinderPage }) => {
   const { tagCode } = await owner.createTaggedItem();
   const page = await openFinderPage(getTagUrl(tagCode), { javaScriptEnabled: false });
-  await expect(page.getByRole('button', { name: 'Share my location' })).toBeHidden();
+  await expect(getButton(page, 'Share my location')).toBeHidden();
 
   await page.getByRole('radio', { name: 'With the police' }).check();
   await getMessageField(page).fill('Terminal 2');
@@ -81,7 +89,7 @@ test('closing the conversation removes the form from the open page', async ({
   await owner.closeLatestScan();
 
   await expect(page.getByText('This conversation is closed')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Send' })).toBeHidden();
+  await expect(getButton(page, 'Send')).toBeHidden();
 });
 
 test('a granted position is sent without leaving the page', async ({ owner, openFinderPage }) => {

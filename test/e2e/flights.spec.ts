@@ -1,12 +1,19 @@
-import { expect, openTab, pressButton, test } from './support';
+import {
+  expect,
+  getButton,
+  getField,
+  getHeading,
+  openTab,
+  pressButton,
+  respondUnavailable,
+  test,
+} from './support';
 
 // The fake flight source has AF1234 leave Paris at 15:50, 25 minutes late, on any date.
 const DATE = '2030-08-27';
 const MORNING = new Date(`${DATE}T09:00:00+02:00`);
 
-const getFlightCard = (page, flightNumber) =>
-  page.getByRole('button', { name: new RegExp(`^${flightNumber}`) });
-const listFlights = async (owner) => (await owner.sendRequest('GET', '/flights')).flights;
+const getFlightCard = (page, flightNumber) => getButton(page, new RegExp(`^${flightNumber}`));
 
 async function findFlight(page, flightNumber) {
   await openTab(page, 'Flights');
@@ -17,7 +24,7 @@ async function findFlight(page, flightNumber) {
 
 async function enterManualLeg(page, phone) {
   await page.getByRole('textbox', { name: 'From' }).fill('hnd');
-  await page.getByRole('textbox', { name: 'To', exact: true }).fill('ewr');
+  await getField(page, 'To').fill('ewr');
   await pressButton(page, 'Departs');
   await phone.chooseDateOrTime('19:53');
   await pressButton(page, 'Arrives');
@@ -67,13 +74,13 @@ test('a malformed flight number names the expected format', async ({ page, phone
 test('the user chooses when one number has two legs', async ({ page, phone, owner }) => {
   await phone.openApp(owner);
   await findFlight(page, 'sq 0026');
-  await expect(page.getByRole('button', { name: 'Save flight' })).toBeDisabled();
+  await expect(getButton(page, 'Save flight')).toBeDisabled();
 
   await page.getByRole('radio', { name: 'FRA to JFK' }).click();
   await pressButton(page, 'Save flight');
 
   await expect
-    .poll(() => listFlights(owner))
+    .poll(() => owner.listFlights())
     .toMatchObject([{ flightIata: 'SQ26', depIata: 'FRA' }]);
 });
 
@@ -97,7 +104,7 @@ test('a date chosen just after midnight stays that date', async ({ page, phone, 
   await findFlight(page, 'AF1234');
   await pressButton(page, 'Save flight');
 
-  await expect.poll(() => listFlights(owner)).toMatchObject([{ date: DATE }]);
+  await expect.poll(() => owner.listFlights()).toMatchObject([{ date: DATE }]);
 });
 
 test('the stamp of data from another day includes the date', async ({ page, phone, owner }) => {
@@ -128,7 +135,7 @@ test('a flight entered by hand while offline is labelled and reaches the server 
 
   await phone.updateSettings({ network: 'online' });
 
-  await expect.poll(() => listFlights(owner)).toMatchObject([{ isManual: true, depIata: 'HND' }]);
+  await expect.poll(() => owner.listFlights()).toMatchObject([{ isManual: true, depIata: 'HND' }]);
 });
 
 test('adding a listed flight again links the items without a duplicate', async ({
@@ -144,7 +151,7 @@ test('adding a listed flight again links the items without a duplicate', async (
   await page.getByRole('checkbox', { name: item.name }).click();
   await pressButton(page, 'Save flight');
 
-  await expect.poll(() => listFlights(owner)).toMatchObject([{ itemIds: [item.id] }]);
+  await expect.poll(() => owner.listFlights()).toMatchObject([{ itemIds: [item.id] }]);
 });
 
 test("a linked flight's status appears on the item's Dashboard card", async ({
@@ -160,11 +167,9 @@ test("a linked flight's status appears on the item's Dashboard card", async ({
   await getFlightCard(page, 'AF 1234').click();
   await page.getByRole('checkbox', { name: item.name }).click();
   await pressButton(page, /^Back$/);
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
 
-  await expect(page.getByRole('button', { name: item.name })).toContainText(
-    'AF 1234 · Delayed 25 min',
-  );
+  await expect(getButton(page, item.name)).toContainText('AF 1234 · Delayed 25 min');
 });
 
 test('a flight is linked from the item', async ({ page, phone, owner }) => {
@@ -176,7 +181,7 @@ test('a flight is linked from the item', async ({ page, phone, owner }) => {
   await pressButton(page, 'Link flight');
   await page.getByRole('checkbox', { name: 'AF 1234' }).click();
 
-  await expect.poll(() => listFlights(owner)).toMatchObject([{ itemIds: [item.id] }]);
+  await expect.poll(() => owner.listFlights()).toMatchObject([{ itemIds: [item.id] }]);
 });
 
 test('a flight is removed after a confirmation', async ({ page, phone, owner }) => {
@@ -188,15 +193,13 @@ test('a flight is removed after a confirmation', async ({ page, phone, owner }) 
   await pressButton(page, 'Remove flight');
   await pressButton(page, /^Remove$/);
 
-  await expect(page.getByRole('heading', { name: 'No flights yet' })).toBeVisible();
-  await expect.poll(() => listFlights(owner)).toEqual([]);
+  await expect(getHeading(page, 'No flights yet')).toBeVisible();
+  await expect.poll(() => owner.listFlights()).toEqual([]);
 });
 
 test('the last data stays on screen when a refresh fails', async ({ page, phone, owner }) => {
   await owner.addFlight('AF1234');
-  await page.route('**/flights/refresh', (route) =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable', message: '' } }),
-  );
+  await page.route('**/flights/refresh', respondUnavailable);
   await phone.openApp(owner);
 
   await Promise.all([page.waitForResponse('**/flights/refresh'), openTab(page, 'Flights')]);

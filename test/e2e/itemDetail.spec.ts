@@ -1,5 +1,14 @@
-import { expect, getTagUrl, test } from './support';
-import { getButton, getVisibleText, openItem, pressDialogButton } from './support/itemSteps';
+import {
+  expect,
+  getButton,
+  getHeading,
+  getTagUrl,
+  getVisibleText,
+  pressButton,
+  pressDialogButton,
+  test,
+} from './support';
+import { openItem } from './support/itemSteps';
 
 const LOST_BANNER = 'This item has been reported lost';
 
@@ -14,7 +23,7 @@ test('acceptance check 7: one tap reports an item lost, and the finder page says
   await openItem(page, item);
 
   const tapCount = await phone.countTaps(async () => {
-    await getButton(page, 'Report lost').click();
+    await pressButton(page, 'Report lost');
     await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'lost' }]);
   });
 
@@ -34,7 +43,7 @@ test('a loss report made offline says that finders cannot see it', async ({
   await openItem(page, item);
   await phone.updateSettings({ network: 'offline' });
 
-  await getButton(page, 'Report lost').click();
+  await pressButton(page, 'Report lost');
   await expect(page.getByText('Finders can’t see this yet')).toBeVisible();
 
   await phone.updateSettings({ network: 'online' });
@@ -52,7 +61,7 @@ test('a loss report stays pending while the server does not answer', async ({
   await openItem(page, item);
   await phone.updateSettings({ network: 'unresponsive' });
 
-  await getButton(page, 'Report lost').click();
+  await pressButton(page, 'Report lost');
 
   await expect(page.getByText('Finders can’t see this yet')).toBeVisible();
   await expect(getVisibleText(page, /^Pending$/)).toBeVisible();
@@ -63,10 +72,10 @@ test('a lost item is marked found, then returned to normal', async ({ page, phon
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Mark found').click();
+  await pressButton(page, 'Mark found');
   await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'found' }]);
 
-  await getButton(page, 'Back to normal').click();
+  await pressButton(page, 'Back to normal');
   await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'normal' }]);
 });
 
@@ -75,10 +84,10 @@ test('a note and a last known place are added after the report', async ({ page, 
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Add a note').click();
+  await pressButton(page, 'Add a note');
   await page.getByRole('textbox', { name: 'Last known place' }).fill('Lisbon, belt 7');
   await page.getByRole('textbox', { name: 'Note' }).fill('<b>Red</b> strap');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getButton(page, 'Note <b>Red</b> strap')).toBeVisible();
   await expect
@@ -92,11 +101,11 @@ test('an open airline claim stays reachable after Mark found', async ({ page, ph
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Mark found').click();
+  await pressButton(page, 'Mark found');
   await expect(getButton(page, 'Back to normal')).toBeVisible();
-  await getButton(page, 'Airline claim open').click();
+  await pressButton(page, 'Airline claim open');
 
-  await expect(page.getByRole('heading', { name: 'Lost-bag help' })).toBeVisible();
+  await expect(getHeading(page, 'Lost-bag help')).toBeVisible();
 });
 
 test('one tap on Item detail assigns the tracker', async ({ page, phone, owner }) => {
@@ -106,10 +115,10 @@ test('one tap on Item detail assigns the tracker', async ({ page, phone, owner }
   await phone.openApp(owner);
   await openItem(page, bike);
 
-  await getButton(page, 'Assign tracker here').click();
+  await pressButton(page, 'Assign tracker here');
 
   await expect
-    .poll(() => owner.sendRequest('GET', '/tracker'))
+    .poll(() => owner.getTrackerState())
     .toMatchObject({ tracker: { currentItemId: bike.id } });
 });
 
@@ -118,11 +127,11 @@ test('deleting an item first says that its tag is released', async ({ page, phon
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
   await expect(page.getByRole('dialog')).toContainText(`Tag ${item.tagCode} will be released`);
   await pressDialogButton(page, 'Delete item');
 
-  await expect(page.getByRole('heading', { name: 'Add your first item' })).toBeVisible();
+  await expect(getHeading(page, 'Add your first item')).toBeVisible();
   await expect.poll(() => owner.listItems()).toEqual([]);
 });
 
@@ -133,5 +142,5 @@ test('an item that is deleted on another phone says so', async ({ page, phone, o
 
   await owner.sendRequest('DELETE', `/items/${item.id}`);
 
-  await expect(page.getByRole('heading', { name: 'This item was deleted' })).toBeVisible();
+  await expect(getHeading(page, 'This item was deleted')).toBeVisible();
 });

@@ -1,13 +1,15 @@
-import { createEmailAddress, createTagCode, expect, getTagUrl, test } from './support';
 import {
-  expectItemDetail,
-  getButton,
+  createEmailAddress,
+  createTagCode,
+  expect,
+  getHeading,
+  getTagUrl,
   getVisibleText,
-  openItem,
+  pressButton,
   pressDialogButton,
-  startNewItem,
-  typeTagCode,
-} from './support/itemSteps';
+  test,
+} from './support';
+import { expectItemDetail, openItem, startNewItem, typeTagCode } from './support/itemSteps';
 
 test('acceptance check 2: a typed code is saved in its canonical form', async ({
   page,
@@ -17,9 +19,9 @@ test('acceptance check 2: a typed code is saved in its canonical form', async ({
 }) => {
   await phone.openApp(owner);
   await startNewItem(page, t, 'Cabin bag');
-  await getButton(page, 'Link ID tag').click();
+  await pressButton(page, 'Link ID tag');
   await typeTagCode(page, t, 'aaa-7k2q');
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expectItemDetail(page, 'Cabin bag');
   await expect(getVisibleText(page, 'AAA-7K2Q')).toBeVisible();
@@ -40,9 +42,9 @@ test('acceptance check 10: a name edited offline is pending, then syncs', async 
   await openItem(page, item);
   await phone.updateSettings({ network: 'offline' });
 
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Edit');
   await page.getByRole('textbox', { name: 'Name' }).fill('Navy suitcase');
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expectItemDetail(page, 'Navy suitcase');
   await expect(getVisibleText(page, /^Pending$/)).toBeVisible();
@@ -65,7 +67,7 @@ test('a new item is stored with its type, colour and receipt number', async ({
   await page.getByRole('radio', { name: 'Backpack' }).click();
   await page.getByRole('radio', { name: 'Orange' }).click();
   await page.getByRole('textbox', { name: 'Receipt number' }).fill('0 057 123456');
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expect(getVisibleText(page, 'Backpack · Orange · Receipt 0057123456')).toBeVisible();
   await expect
@@ -86,16 +88,16 @@ test('saving again after a claimed tag keeps the form and makes one item', async
   const freeCode = createTagCode();
   await phone.openApp(owner);
   await startNewItem(page, t, 'Cabin bag');
-  await getButton(page, 'Link ID tag').click();
+  await pressButton(page, 'Link ID tag');
   await phone.presentTag({ url: getTagUrl(claimedItem.tagCode) });
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expect(page.getByRole('alert')).toContainText('This tag belongs to another account.');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cabin bag');
 
   await page.getByRole('alert').getByRole('button', { name: 'Try another tag' }).click();
   await phone.presentTag({ url: getTagUrl(freeCode) });
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expectItemDetail(page, 'Cabin bag');
   expect(await owner.listItems()).toMatchObject([{ name: 'Cabin bag', idTagCode: freeCode }]);
@@ -110,13 +112,13 @@ test('closing the form asks before it discards what was typed', async ({
   await phone.openApp(owner);
   await startNewItem(page, t, 'Cabin bag');
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await pressDialogButton(page, 'Keep editing');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cabin bag');
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await pressDialogButton(page, 'Discard');
-  await expect(page.getByRole('heading', { name: 'Add your first item' })).toBeVisible();
+  await expect(getHeading(page, 'Add your first item')).toBeVisible();
 });
 
 test('saving keeps a field that another phone changed meanwhile', async ({
@@ -127,12 +129,12 @@ test('saving keeps a field that another phone changed meanwhile', async ({
   const item = await owner.createItem();
   await phone.openApp(owner);
   await openItem(page, item);
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Edit');
   await page.getByRole('radio', { name: 'Green' }).click();
 
   await owner.sendRequest('PATCH', `/items/${item.id}`, { name: 'Ski bag' });
   await expect(page.getByText('Ski bag').first()).toBeAttached();
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expect.poll(() => owner.listItems()).toMatchObject([{ name: 'Ski bag', colour: 'green' }]);
 });
@@ -146,16 +148,16 @@ test('a new account links its first tag in at most 10 taps, even without NFC', a
   await phone.openApp(undefined, { nfc: 'unsupported' });
 
   const tapCount = await phone.countTaps(async () => {
-    await getButton(page, 'Create an account').click();
+    await pressButton(page, 'Create an account');
     await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
     await page.getByRole('textbox', { name: 'Password' }).fill('correct horse battery');
-    await getButton(page, 'Create account').click();
+    await pressButton(page, 'Create account');
     await page.getByRole('textbox', { name: 'Your name' }).fill('Camille');
-    await getButton(page, 'Continue').click();
+    await pressButton(page, 'Continue');
     await startNewItem(page, t, 'Cabin bag');
-    await getButton(page, 'Link ID tag').click();
+    await pressButton(page, 'Link ID tag');
     await typeTagCode(page, t, tagCode);
-    await getButton(page, 'Save item').click();
+    await pressButton(page, 'Save item');
     await expectItemDetail(page, 'Cabin bag');
   });
 

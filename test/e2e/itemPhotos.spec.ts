@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test, type Owner, type Phone } from './support';
 import {
-  createPhoto,
-  expectItemDetail,
+  expect,
   getButton,
-  openItem,
+  pressButton,
   pressDialogButton,
-  startNewItem,
-} from './support/itemSteps';
+  test,
+  type Owner,
+  type Phone,
+} from './support';
+import { createPhoto, expectItemDetail, openItem, startNewItem } from './support/itemSteps';
 
 async function pickFile(page: Page, phone: Phone, file: Buffer) {
-  await getButton(page, 'Add photo').click();
+  await pressButton(page, 'Add photo');
   await phone.choosePhoto(() => pressDialogButton(page, 'Choose from library'), file);
 }
 
@@ -39,7 +40,7 @@ test('a photo added offline is shown after a restart and uploaded once online', 
   await phone.updateSettings({ network: 'offline' });
   await pickFile(page, phone, await createPhoto(page));
   await expect(getButton(page, 'Change photo')).toBeVisible();
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
   await expectItemDetail(page, 'Red suitcase');
 
   await phone.restartApp();
@@ -67,11 +68,11 @@ test('a removed photo is deleted from the server', async ({ page, phone, owner }
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Edit').click();
-  await getButton(page, 'Change photo').click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Change photo');
   await pressDialogButton(page, 'Remove photo');
   await expect(getButton(page, 'Add photo')).toBeVisible();
-  await getButton(page, 'Save item').click();
+  await pressButton(page, 'Save item');
 
   await expect.poll(() => owner.listItems()).toMatchObject([{ photoId: null }]);
 });
@@ -95,9 +96,9 @@ test('a denied camera permission leads to the system settings', async ({
   await phone.openApp(owner, { deniedPhotoSource: 'camera' });
   await startNewItem(page, t, 'Red suitcase');
 
-  await getButton(page, 'Add photo').click();
+  await pressButton(page, 'Add photo');
   await pressDialogButton(page, 'Take a photo');
-  await getButton(page, 'Open phone settings').click();
+  await pressButton(page, 'Open phone settings');
 
   expect((await phone.getState()).systemEvents).toEqual([{ type: 'openAppSettings' }]);
 });

@@ -1,14 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { createTagCode, expect, getTagUrl, test, type Owner, type Phone } from './support';
 import {
-  expectItemDetail,
+  createTagCode,
+  expect,
   getButton,
+  getHeading,
+  getTagUrl,
   getVisibleText,
-  openItem,
+  pressButton,
   pressDialogButton,
-  typeTagCode,
-} from './support/itemSteps';
+  test,
+  type Owner,
+  type Phone,
+} from './support';
+import { expectItemDetail, openItem, typeTagCode } from './support/itemSteps';
 
 type DeviceSettings = Parameters<Phone['openApp']>[1];
 
@@ -16,11 +21,9 @@ async function openLinkTag(page: Page, phone: Phone, owner: Owner, settings?: De
   const item = await owner.createItem();
   await phone.openApp(owner, settings);
   await openItem(page, item);
-  await getButton(page, 'Link ID tag').click();
+  await pressButton(page, 'Link ID tag');
   return item;
 }
-
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 test('acceptance check 3: a tag of another account is refused', async ({
   page,
@@ -70,7 +73,7 @@ test('a failed read names its cause and offers retry and typing', async ({
     await phone.presentTag(tag);
     await expect(getHeading(page, expectedTitle)).toBeVisible();
     await expect(getButton(page, 'Type the code instead')).toBeVisible();
-    await getButton(page, 'Scan again').click();
+    await pressButton(page, 'Scan again');
   }
 });
 
@@ -79,7 +82,7 @@ test('a scan succeeds straight after a dismissed one', async ({ page, phone, own
   await openLinkTag(page, phone, owner);
 
   await phone.presentTag({ outcome: 'cancelled' });
-  await getButton(page, 'Scan again').click();
+  await pressButton(page, 'Scan again');
   await phone.presentTag({ url: getTagUrl(tagCode) });
 
   await expect.poll(() => owner.listItems()).toMatchObject([{ idTagCode: tagCode }]);
@@ -90,7 +93,7 @@ test('closing the screen ends the NFC session', async ({ page, phone, owner }) =
   await openLinkTag(page, phone, owner);
   await expect.poll(isSessionOpen).toBe(true);
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await expect.poll(isSessionOpen).toBe(false);
 });
@@ -103,7 +106,7 @@ test('with NFC off, the screen says so and leads to the system switch', async ({
   await openLinkTag(page, phone, owner, { nfc: 'disabled' });
 
   await expect(getHeading(page, 'NFC is turned off')).toBeVisible();
-  await getButton(page, 'Open NFC settings').click();
+  await pressButton(page, 'Open NFC settings');
 
   expect((await phone.getState()).systemEvents).toEqual([{ type: 'openNfcSettings' }]);
 });
@@ -129,7 +132,7 @@ test('a tag of another origin is linked with a warning, and can be rewritten', a
   await phone.presentTag(foreignTag);
   await expect(page.getByRole('dialog')).toContainText('It opens tags.example.com');
   await pressDialogButton(page, 'Rewrite the tag');
-  await getButton(page, 'Start writing').click();
+  await pressButton(page, 'Start writing');
   await phone.presentTag(foreignTag);
 
   await expect(getHeading(page, 'Your sticker is ready')).toBeVisible();
@@ -174,7 +177,7 @@ test('replacing a tag first says that the current one is released', async ({
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Replace tag').click();
+  await pressButton(page, 'Replace tag');
   await phone.presentTag({ url: getTagUrl(newCode) });
   await expect(page.getByRole('dialog')).toContainText(`Tag ${item.tagCode} will be released`);
   await pressDialogButton(page, 'Replace tag');
@@ -187,7 +190,7 @@ test('unlinking a tag first says that it is released', async ({ page, phone, own
   await phone.openApp(owner);
   await openItem(page, item);
 
-  await getButton(page, 'Unlink tag').click();
+  await pressButton(page, 'Unlink tag');
   await expect(page.getByRole('dialog')).toContainText(`Tag ${item.tagCode} will be released`);
   await pressDialogButton(page, 'Unlink tag');
 

@@ -1,24 +1,33 @@
 import type { Page } from '@playwright/test';
 
-import { createTagCode, expect, getTagUrl, test, type Owner, type Phone } from './support';
-import { getButton, openItem, pressDialogButton, startNewItem } from './support/itemSteps';
+import {
+  createTagCode,
+  expect,
+  getExactButton,
+  getHeading,
+  getTagUrl,
+  pressButton,
+  pressDialogButton,
+  test,
+  type Owner,
+  type Phone,
+} from './support';
+import { openItem, startNewItem } from './support/itemSteps';
 import { decodePrintedLabel } from './support/printedLabel';
 
 async function openMakeTag(page: Page, phone: Phone, owner: Owner) {
   const item = await owner.createItem();
   await phone.openApp(owner);
   await openItem(page, item);
-  await getButton(page, 'Link ID tag').click();
-  await getButton(page, 'No tag? Make your own').click();
+  await pressButton(page, 'Link ID tag');
+  await pressButton(page, 'No tag? Make your own');
 }
 
 async function startWritingNewSticker(page: Page, phone: Phone, owner: Owner) {
   await openMakeTag(page, phone, owner);
-  await getButton(page, 'Write an NFC sticker').click();
-  await getButton(page, 'Start writing').click();
+  await pressButton(page, 'Write an NFC sticker');
+  await pressButton(page, 'Start writing');
 }
-
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 test('the QR code on a printed label for a new item opens its finder page', async ({
   page,
@@ -31,11 +40,11 @@ test('the QR code on a printed label for a new item opens its finder page', asyn
   await phone.openApp(owner);
   await startNewItem(page, t, 'Cabin bag');
   await page.getByRole('radio', { name: 'Green' }).click();
-  await getButton(page, 'Link ID tag').click();
-  await getButton(page, 'No tag? Make your own').click();
-  await getButton(page, 'Save and make the tag').click();
-  await getButton(page, 'Print a QR label').click();
-  await page.getByRole('button', { name: 'Print', exact: true }).click();
+  await pressButton(page, 'Link ID tag');
+  await pressButton(page, 'No tag? Make your own');
+  await pressButton(page, 'Save and make the tag');
+  await pressButton(page, 'Print a QR label');
+  await getExactButton(page, 'Print').click();
 
   const { content } = await phone.waitForDocument();
   const decodedUrl = await decodePrintedLabel(context, content!);
@@ -69,7 +78,7 @@ test('a failed write names its cause and links nothing', async ({ page, phone, o
   ] as const) {
     await phone.presentTag(sticker);
     await expect(getHeading(page, expectedTitle)).toBeVisible();
-    await getButton(page, 'Try again').click();
+    await pressButton(page, 'Try again');
   }
 
   expect(await owner.listItems()).toMatchObject([{ idTagCode: null }]);
@@ -101,11 +110,11 @@ test('a second sticker for a linked code is locked after a warning', async ({
   const url = getTagUrl(item.tagCode);
   await phone.openApp(owner);
   await openItem(page, item);
-  await getButton(page, 'Write another sticker').click();
-  await getButton(page, 'Start writing').click();
+  await pressButton(page, 'Write another sticker');
+  await pressButton(page, 'Start writing');
   await phone.presentTag({ url: null });
 
-  await getButton(page, 'Lock the sticker').click();
+  await pressButton(page, 'Lock the sticker');
   await expect(page.getByRole('dialog')).toContainText('This can’t be undone');
   await pressDialogButton(page, 'Lock permanently');
   await phone.presentTag({ url });
@@ -120,7 +129,7 @@ test('a new code needs a connection, and the screen says so', async ({ page, pho
   await phone.updateSettings({ network: 'offline' });
 
   await expect(page.getByText('You need a connection to get a new code.')).toBeVisible();
-  await getButton(page, 'Print a QR label').click();
+  await pressButton(page, 'Print a QR label');
   await expect(page.getByRole('alert')).toContainText('No connection');
 });
 
@@ -130,10 +139,10 @@ test('a label is withheld until the server confirms the link', async ({ page, ph
   await phone.openApp(owner);
   await openItem(page, item);
   await phone.updateSettings({ network: 'offline' });
-  await getButton(page, 'Link ID tag').click();
+  await pressButton(page, 'Link ID tag');
   await phone.presentTag({ url: getTagUrl(tagCode) });
 
-  await getButton(page, 'Print a QR label').click();
+  await pressButton(page, 'Print a QR label');
   await expect(getHeading(page, 'Waiting for a connection')).toBeVisible();
 
   await phone.updateSettings({ network: 'online' });

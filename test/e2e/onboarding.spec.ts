@@ -1,5 +1,5 @@
-import { createEmailAddress, expect, test } from './support';
-import { getExactButton, getField, submitSignUp } from './support/accountSteps';
+import { createEmailAddress, expect, getExactButton, getField, test } from './support';
+import { submitSignUp } from './support/accountSteps';
 
 const NEW_ACCOUNT = { onboardingCompleted: false, phone: null, email: null };
 const DENYING_DEVICE = {
@@ -35,7 +35,7 @@ test.describe('on a French phone', () => {
     await getExactButton(page, t('onboarding.continue')).click();
 
     await expect
-      .poll(() => owner.sendRequest('GET', '/account'))
+      .poll(() => owner.getAccount())
       .toMatchObject({
         phone: '+33639981234',
         email: 'ana@example.com',
@@ -60,7 +60,7 @@ test('an unreachable owner is warned and can share a contact', async ({
   await getExactButton(page, t('onboarding.continue')).click();
 
   await expect
-    .poll(() => owner.sendRequest('GET', '/account'))
+    .poll(() => owner.getAccount())
     .toMatchObject({ sharePhone: true, onboardingCompleted: true });
 });
 

@@ -1,5 +1,5 @@
 import sampleAccount from '../../dev/sampleAccount.json';
-import { expect, recordScan, test } from './support';
+import { expect, pressButton, recordScan, test } from './support';
 import { apiUrl, appUrl } from './support/environment';
 
 test.describe('on a wide window', () => {
@@ -29,7 +29,7 @@ test('a push banner opens its scan', async ({ page, phone, owner, t }) => {
   await expect(page.getByText(item.name)).toBeVisible();
 
   await recordScan(item.tagCode);
-  await page.getByRole('button', { name: 'Your Blue suitcase tag was scanned' }).click();
+  await pressButton(page, 'Your Blue suitcase tag was scanned');
 
   await expect(page.getByText(t('conversation.empty.title'))).toBeVisible();
 });

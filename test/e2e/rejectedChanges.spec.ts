@@ -1,5 +1,13 @@
-import { createTagCode, expect, pressButton, test } from './support';
-import { getVisibleText, pressDialogButton, typeTagCode } from './support/itemSteps';
+import {
+  createTagCode,
+  expect,
+  getHeading,
+  getVisibleText,
+  pressButton,
+  pressDialogButton,
+  test,
+} from './support';
+import { typeTagCode } from './support/itemSteps';
 import { reviewRejectedLink } from './support/rejectedLink';
 
 test.beforeEach(({ page, phone, createOwner, t }) =>
@@ -16,12 +24,12 @@ test('discarding a rejected change removes it', async ({ page }) => {
   await pressButton(page, 'Discard');
   await pressDialogButton(page, 'Discard');
 
-  await expect(page.getByRole('heading', { name: 'Nothing left to review' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing left to review')).toBeVisible();
 });
 
 test('correcting a rejected change replaces it', async ({ page, t }) => {
   await pressButton(page, 'Correct');
   await typeTagCode(page, t, createTagCode());
 
-  await expect(page.getByRole('heading', { name: 'Nothing left to review' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing left to review')).toBeVisible();
 });

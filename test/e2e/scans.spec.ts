@@ -1,6 +1,16 @@
-import { CDG_AIRPORT, CENTRAL_PARIS, expect, getTagUrl, recordScan, test } from './support';
+import {
+  CDG_AIRPORT,
+  CENTRAL_PARIS,
+  expect,
+  getButton,
+  getHeading,
+  getTagUrl,
+  pressButton,
+  recordScan,
+  test,
+} from './support';
 import { insertScans } from './support/scanHistory';
-import { choosePeriod, getMarkers, openScansTab } from './support/scanScreens';
+import { choosePeriod, getMarkers, openScansTab } from './support/scanSteps';
 
 const BIKE = { name: 'City bike', type: 'bike', colour: 'green' } as const;
 
@@ -22,9 +32,7 @@ test('acceptance check 5: Send without a location notifies without "with locatio
     .poll(async () => (await phone.getState()).deliveredPushes.at(-1))
     .toMatchObject({ title: 'Your Blue suitcase tag was scanned', body: 'It is at belt 4' });
   await openScansTab(page, t, 'history');
-  await expect(
-    page.getByRole('button', { name: /Blue suitcase.*No location shared.*It is at belt 4/ }),
-  ).toBeVisible();
+  await expect(getButton(page, /Blue suitcase.*No location shared.*It is at belt 4/)).toBeVisible();
   await page.getByRole('radio', { name: 'Map' }).click();
   await expect(page.getByText('No located scans yet')).toBeVisible();
 });
@@ -51,7 +59,7 @@ test('acceptance check 6: a shared location shows as a pin at that position, wit
   await expect(pin).toHaveAttribute('data-latitude', '49.0047');
   await expect(pin).toHaveAttribute('data-longitude', '2.571');
   await pin.click();
-  await expect(page.getByRole('heading', { name: 'Blue suitcase' })).toBeVisible();
+  await expect(getHeading(page, 'Blue suitcase')).toBeVisible();
   await expect(page.getByText(/Located .* · Accurate to 25 m/)).toBeVisible();
   await expect(page.getByText('It is at belt 4').filter({ visible: true }).last()).toBeInViewport();
 });
@@ -62,9 +70,9 @@ test('a located history row opens its pin', async ({ page, phone, owner, t }) =>
   await phone.openApp(owner);
   await openScansTab(page, t, 'history');
 
-  await page.getByRole('button', { name: /City bike.*Location shared/ }).click();
+  await pressButton(page, /City bike.*Location shared/);
 
-  await expect(page.getByRole('heading', { name: 'City bike' })).toBeVisible();
+  await expect(getHeading(page, 'City bike')).toBeVisible();
   await expect(getMarkers(page).and(page.getByLabel('City bike'))).toBeInViewport();
 });
 
@@ -77,11 +85,11 @@ test('"See all" on an item opens the history of that item alone', async ({
   await recordScan((await owner.createTaggedItem(BIKE)).tagCode);
   await phone.openApp(owner);
 
-  await page.getByRole('button', { name: 'City bike' }).click();
-  await page.getByRole('button', { name: 'See all' }).click();
+  await pressButton(page, 'City bike');
+  await pressButton(page, 'See all');
 
   await expect(page.getByRole('radio', { name: 'City bike' })).toBeChecked();
-  await expect(page.getByRole('button', { name: 'No location shared' })).toHaveText([/City bike/]);
+  await expect(getButton(page, 'No location shared')).toHaveText([/City bike/]);
 });
 
 test('the filters reach scans that are older than the cached 500', async ({
@@ -141,10 +149,10 @@ test('pins at one spot open as a list', async ({ page, phone, owner, t }) => {
   await phone.openApp(owner);
   await openScansTab(page, t);
 
-  await page.getByRole('button', { name: '2 scans' }).click();
-  await page.getByRole('button', { name: /City bike.*Accurate to/ }).click();
+  await pressButton(page, '2 scans');
+  await pressButton(page, /City bike.*Accurate to/);
 
-  await expect(page.getByRole('heading', { name: 'City bike' })).toBeVisible();
+  await expect(getHeading(page, 'City bike')).toBeVisible();
 });
 
 test('closing a pin’s sheet returns to the map', async ({ page, phone, owner, t }) => {
@@ -153,10 +161,10 @@ test('closing a pin’s sheet returns to the map', async ({ page, phone, owner, 
   await openScansTab(page, t);
   await getMarkers(page).click();
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
-  await expect(page.getByRole('heading', { name: 'Blue suitcase' })).toBeHidden();
-  await expect(page.getByRole('button', { name: 'Show all pins' })).toBeVisible();
+  await expect(getHeading(page, 'Blue suitcase')).toBeHidden();
+  await expect(getButton(page, 'Show all pins')).toBeVisible();
 });
 
 test('when the tiles fail, a list opens the pins', async ({ page, phone, owner, t }) => {
@@ -165,9 +173,9 @@ test('when the tiles fail, a list opens the pins', async ({ page, phone, owner, 
   await openScansTab(page, t);
 
   await expect(page.getByText('Map unavailable')).toBeVisible();
-  await page.getByRole('button', { name: /Blue suitcase.*Accurate to 25 m/ }).click();
+  await pressButton(page, /Blue suitcase.*Accurate to 25 m/);
 
-  await expect(page.getByRole('button', { name: 'Write to the finder' })).toBeInViewport();
+  await expect(getButton(page, 'Write to the finder')).toBeInViewport();
 });
 
 test.describe('with 5,000 scans', () => {
@@ -187,7 +195,7 @@ test.describe('with 5,000 scans', () => {
 
   test('the history mounts fewer than 200 rows, also past its first page', async ({ page, t }) => {
     await openScansTab(page, t, 'history');
-    const rows = page.getByRole('button', { name: /Blue suitcase \d+:\d+ Location shared/ });
+    const rows = getButton(page, /Blue suitcase \d+:\d+ Location shared/);
     await rows.first().hover();
     let hasRequestedOlderPage = false;
     page.on('response', (response) => {

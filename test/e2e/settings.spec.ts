@@ -1,6 +1,15 @@
-import { expect, test } from './support';
-import { getExactButton, getField, openSettings, submitSignIn } from './support/accountSteps';
-import { pressDialogButton } from './support/itemSteps';
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  getExactButton,
+  getField,
+  getHeading,
+  openTab,
+  pressDialogButton,
+  test,
+} from './support';
+import { openSettings, submitSignIn } from './support/accountSteps';
 
 test('acceptance check 11: French stays after the app is reopened', async ({
   page,
@@ -11,7 +20,7 @@ test('acceptance check 11: French stays after the app is reopened', async ({
   await phone.openApp(owner);
   await openSettings(page, t, t('settings.language'));
   await page.getByRole('radio', { name: 'Français' }).click();
-  await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
+  await expect(getHeading(page, 'Réglages')).toBeVisible();
 
   await phone.restartApp();
 
@@ -23,7 +32,7 @@ test('acceptance check 11: French stays after the app is reopened', async ({
     'Traceur',
     'Réglages',
   ]);
-  await page.getByRole('tab', { name: 'Réglages' }).click();
+  await openTab(page, 'Réglages');
   await expect(getExactButton(page, 'Supprimer toutes mes données')).toBeVisible();
 });
 

@@ -1,8 +1,6 @@
-import { expect, openTab, pressButton, test } from './support';
+import { expect, getButton, getHeading, openTab, pressButton, test } from './support';
 
 const SERIAL = 'RV-4821-0937';
-
-const getTrackerState = (owner) => owner.sendRequest('GET', '/tracker');
 
 test('a tracker is registered by its serial number', async ({ page, phone, owner }) => {
   await phone.openApp(owner);
@@ -13,7 +11,7 @@ test('a tracker is registered by its serial number', async ({ page, phone, owner
   await pressButton(page, 'Save');
 
   await expect(page.getByText(`Serial ${SERIAL}`)).toBeVisible();
-  await expect.poll(() => getTrackerState(owner)).toMatchObject({ tracker: { serial: SERIAL } });
+  await expect.poll(() => owner.getTrackerState()).toMatchObject({ tracker: { serial: SERIAL } });
 });
 
 test('a serial number over 40 characters is refused with the limit', async ({
@@ -45,7 +43,7 @@ test("registering from an item's screen also assigns the tracker to it", async (
   await pressButton(page, 'Save');
 
   await expect
-    .poll(() => getTrackerState(owner))
+    .poll(() => owner.getTrackerState())
     .toMatchObject({ tracker: { serial: SERIAL, currentItemId: item.id } });
 });
 
@@ -58,7 +56,7 @@ test.describe('with the tracker on Suitcase', () => {
     await owner.registerTracker(SERIAL, suitcase.id);
     await phone.openApp(owner);
     await openTab(page, 'Tracker');
-    await expect(page.getByRole('heading', { name: 'Suitcase' })).toBeVisible();
+    await expect(getHeading(page, 'Suitcase')).toBeVisible();
   });
 
   test('acceptance check 8: after a move to Bike the screen shows Bike and the log has the closed Suitcase entry', async ({
@@ -67,20 +65,20 @@ test.describe('with the tracker on Suitcase', () => {
   }) => {
     await pressButton(page, 'Move here: Bike');
 
-    await expect(page.getByRole('heading', { name: 'Bike' })).toBeVisible();
+    await expect(getHeading(page, 'Bike')).toBeVisible();
     await expect(page.getByRole('listitem')).toHaveText([
       /^Bike.* to now$/,
       /^Suitcase.* to .*\d\d:\d\d$/,
     ]);
     await expect
-      .poll(() => getTrackerState(owner))
+      .poll(() => owner.getTrackerState())
       .toMatchObject({ assignments: [{ itemId: bike.id, to: null }, { to: expect.any(String) }] });
   });
 
   test('a move takes one tap', async ({ page, phone }) => {
     const tapCount = await phone.countTaps(async () => {
       await pressButton(page, 'Move here: Bike');
-      await expect(page.getByRole('heading', { name: 'Bike' })).toBeVisible();
+      await expect(getHeading(page, 'Bike')).toBeVisible();
     });
 
     expect(tapCount).toBe(1);
@@ -98,7 +96,7 @@ test.describe('with the tracker on Suitcase', () => {
     await phone.updateSettings({ network: 'online' });
 
     await expect
-      .poll(() => getTrackerState(owner))
+      .poll(() => owner.getTrackerState())
       .toMatchObject({ tracker: { currentItemId: bike.id } });
   });
 
@@ -114,7 +112,7 @@ test.describe('with the tracker on Suitcase', () => {
     await phone.restartApp();
     await openTab(page, 'Tracker');
 
-    await expect(page.getByRole('heading', { name: 'Bike' })).toBeVisible();
+    await expect(getHeading(page, 'Bike')).toBeVisible();
     await expect(reminder).toBeHidden();
   });
 
@@ -134,9 +132,7 @@ test.describe('with the tracker on Suitcase', () => {
     await openTab(page, 'Tracker');
 
     await expect(page.getByText('Find My isn’t on this phone')).toBeVisible();
-    await expect(
-      page.getByRole('button', { name: /Show live location|Set up in Find My/ }),
-    ).toHaveCount(0);
+    await expect(getButton(page, /Show live location|Set up in Find My/)).toHaveCount(0);
   });
 
   test('correcting the serial number keeps the assignment', async ({ page, owner }) => {
@@ -145,7 +141,7 @@ test.describe('with the tracker on Suitcase', () => {
     await pressButton(page, 'Save');
 
     await expect
-      .poll(() => getTrackerState(owner))
+      .poll(() => owner.getTrackerState())
       .toMatchObject({ tracker: { serial: 'RV-0001' }, assignments: [{ to: null }] });
   });
 
@@ -153,7 +149,7 @@ test.describe('with the tracker on Suitcase', () => {
     await pressButton(page, 'Remove tracker');
     await pressButton(page, /^Remove$/);
 
-    await expect(page.getByRole('heading', { name: 'Add your tracker' })).toBeVisible();
-    await expect.poll(() => getTrackerState(owner)).toEqual({ tracker: null, assignments: [] });
+    await expect(getHeading(page, 'Add your tracker')).toBeVisible();
+    await expect.poll(() => owner.getTrackerState()).toEqual({ tracker: null, assignments: [] });
   });
 });

@@ -1,17 +1,18 @@
-import { createEmailAddress, expect } from '../e2e/support';
 import {
+  createEmailAddress,
+  expect,
+  getButton,
   getExactButton,
   getField,
-  overrideServiceInfo,
-  submitSignIn,
-  submitSignUp,
-} from '../e2e/support/accountSteps';
+  pressButton,
+} from '../e2e/support';
+import { overrideServiceInfo, submitSignIn, submitSignUp } from '../e2e/support/accountSteps';
 import { defineScenario } from './support/scenario';
 
 defineScenario('sign-in', async ({ page, phone, createOwner, t, capture }) => {
   const { email } = await createOwner();
   await phone.openApp();
-  await expect(page.getByRole('button', { name: 'Apple' })).toBeVisible();
+  await expect(getButton(page, 'Apple')).toBeVisible();
   await capture('sign-in');
 
   await submitSignIn(page, t, { email: 'camille@', password: '' });
@@ -42,10 +43,10 @@ defineScenario(
 
 defineScenario('sign-up', async ({ page, phone, createOwner, t, capture }) => {
   await phone.openApp();
-  await page.getByRole('button', { name: t('auth.signIn.createAccount') }).click();
+  await pressButton(page, t('auth.signIn.createAccount'));
   await capture('sign-up');
 
-  await page.getByRole('button', { name: t('auth.signUp.hasAccount') }).click();
+  await pressButton(page, t('auth.signUp.hasAccount'));
   await submitSignUp(page, t, await createOwner());
   await expect(page.getByText(t('errors.account_exists'))).toBeVisible();
   await capture('sign-up-account-exists');

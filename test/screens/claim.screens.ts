@@ -1,7 +1,14 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, recordScan } from '../e2e/support';
-import { getCalendarDate, openClaimScreen } from '../e2e/support/scanScreens';
+import {
+  expect,
+  getButton,
+  getCalendarDate,
+  getHeading,
+  pressButton,
+  recordScan,
+} from '../e2e/support';
+import { openClaimScreen } from '../e2e/support/scanSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
@@ -16,30 +23,30 @@ defineScenario('claim from start to summary', async ({ page, phone, createOwner,
   await openClaimScreen(page, t, item.name);
   await capture('not-started');
 
-  await page.getByRole('button', { name: t('claim.card.addDescription') }).click();
+  await pressButton(page, t('claim.card.addDescription'));
   await page.getByRole('textbox', { name: t('claim.facts.brand') }).fill('Delsey');
   await page.getByRole('textbox', { name: t('claim.facts.contents') }).fill('Grey coat, ski boots');
   await capture('description-form');
 
-  await page.getByRole('button', { name: t('common.save') }).click();
-  await page.getByRole('button', { name: t('claim.start') }).click();
+  await pressButton(page, t('common.save'));
+  await pressButton(page, t('claim.start'));
   await expect(page.getByText(t('claim.description.saved'))).toBeHidden();
   await page.getByRole('textbox', { name: t('claim.facts.fileReference') }).fill('CDGAF28417');
   await capture('form');
 
-  await page.getByRole('button', { name: t('claim.form.start') }).click();
+  await pressButton(page, t('claim.form.start'));
   await expect(page.getByText(t('claim.form.started'), { exact: true })).toBeVisible();
   await expect(page.getByText(t('claim.form.started'), { exact: true })).toBeHidden();
   await capture('open');
 
-  await scrollToTop(page.getByRole('heading', { name: t('claim.file.title') }));
+  await scrollToTop(getHeading(page, t('claim.file.title')));
   await capture('deadlines');
 
-  await scrollToTop(page.getByRole('heading', { name: t('claim.return.title') }));
+  await scrollToTop(getHeading(page, t('claim.return.title')));
   await capture('find-my');
 
-  await page.getByRole('button', { name: t('claim.savePdf') }).click();
-  await expect(page.getByRole('button', { name: t('claim.summary.share') })).toBeVisible();
+  await pressButton(page, t('claim.savePdf'));
+  await expect(getButton(page, t('claim.summary.share'))).toBeVisible();
   await capture('summary');
 });
 
@@ -56,24 +63,24 @@ defineScenario('claim with long values', async ({ page, phone, createOwner, t, c
   await phone.openApp(owner, { notificationPermission: 'denied', hasFindMy: false });
   await openClaimScreen(page, t, LONG_NAME);
   await phone.updateSettings({ network: 'offline' });
-  await page.getByRole('button', { name: t('claim.return.label') }).click();
+  await pressButton(page, t('claim.return.label'));
   await phone.chooseDateOrTime(getCalendarDate(-10));
-  await scrollToTop(page.getByRole('heading', { name: t('claim.deadlines.title') }));
+  await scrollToTop(getHeading(page, t('claim.deadlines.title')));
   await capture('returned-reminders-off');
 
   await scrollToTop(page.getByText(t('claim.status.open', { date: '' })));
   await capture('long-values-pending');
 
-  await page.getByRole('button', { name: t('claim.savePdf') }).click();
+  await pressButton(page, t('claim.savePdf'));
   await expect(page.getByText(t('claim.summary.partialNotice'))).toBeVisible();
   await capture('summary-partial');
 
-  await page.getByRole('button', { name: t('common.back') }).click();
-  await page.getByRole('button', { name: t('claim.file.addReference') }).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('claim.file.addReference'));
   await page.getByRole('textbox', { name: t('claim.facts.fileReference') }).fill(LONG_NAME);
-  await page.getByRole('button', { name: t('claim.form.arrivalDate') }).click();
+  await pressButton(page, t('claim.form.arrivalDate'));
   await phone.chooseDateOrTime(getCalendarDate(0));
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
   await expect(page.getByText(t('claim.form.arrivalAfterReturn'))).toBeVisible();
   await capture('form-invalid');
 });
@@ -85,11 +92,11 @@ defineScenario('claim with a rejected change', async ({ page, phone, createOwner
   await phone.openApp(owner);
   await openClaimScreen(page, t, item.name);
   await phone.updateSettings({ network: 'offline' });
-  await page.getByRole('button', { name: t('claim.return.label') }).click();
+  await pressButton(page, t('claim.return.label'));
   await phone.chooseDateOrTime(getCalendarDate(0));
   await owner.sendRequest('DELETE', `/items/${item.id}/claim`);
   await phone.updateSettings({ network: 'online' });
   await scrollToTop(page.getByText(t('claim.status.none')));
-  await expect(page.getByRole('button', { name: t('sync.review') })).toBeVisible();
+  await expect(getButton(page, t('sync.review'))).toBeVisible();
   await capture('rejected');
 });

@@ -1,5 +1,12 @@
-import { CDG_AIRPORT, expect, postFinderForm, recordScan } from '../e2e/support';
-import { openLatestScan, sendReply } from '../e2e/support/scanScreens';
+import {
+  CDG_AIRPORT,
+  expect,
+  getHeading,
+  postFinderForm,
+  pressButton,
+  recordScan,
+} from '../e2e/support';
+import { openLatestScan, sendReply } from '../e2e/support/scanSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('conversation with a finder', async ({ page, phone, createOwner, t, capture }) => {
@@ -41,7 +48,7 @@ defineScenario(
     await page.getByRole('textbox').fill(LONG_NAME.repeat(9));
     await capture('too-long');
 
-    await page.getByRole('button', { name: t('conversation.menu') }).click();
+    await pressButton(page, t('conversation.menu'));
     await capture('menu');
   },
 );
@@ -53,16 +60,16 @@ defineScenario(
     await page.route('**/api/v1/scans*', () => {});
     await phone.openApp(await createOwner());
     await phone.tapNotification(notification);
-    await expect(page.getByRole('heading', { name: t('conversation.title') })).toBeVisible();
+    await expect(getHeading(page, t('conversation.title'))).toBeVisible();
     await capture('loading');
 
     await page.route('**/api/v1/scans*', (route) => route.abort());
     await phone.restartApp(notification);
-    await expect(page.getByRole('heading', { name: t('common.loadFailed') })).toBeVisible();
+    await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();
     await capture('error');
 
     await page.unroute('**/api/v1/scans*');
-    await page.getByRole('button', { name: t('common.retry') }).click();
+    await pressButton(page, t('common.retry'));
     await expect(page.getByText(t('conversation.deleted.title'))).toBeVisible();
     await capture('deleted');
   },

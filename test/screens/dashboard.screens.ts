@@ -1,4 +1,4 @@
-import { CDG_AIRPORT, CENTRAL_PARIS, expect, recordScan } from '../e2e/support';
+import { CDG_AIRPORT, CENTRAL_PARIS, expect, recordScan, respondUnavailable } from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('dashboard with items', async ({ page, phone, createOwner, t, capture }) => {
@@ -45,9 +45,7 @@ defineScenario(
     await expect(page.getByRole('progressbar')).toBeVisible();
     await capture('loading');
 
-    await page.route('**/api/v1/items', (route) =>
-      route.fulfill({ status: 503, json: { code: 'service_unavailable', message: '' } }),
-    );
+    await page.route('**/api/v1/items', respondUnavailable);
     await phone.restartApp();
     await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
     await capture('error');

@@ -1,10 +1,13 @@
-import { expect, openTab, pressButton } from '../e2e/support';
+import {
+  expect,
+  getButton,
+  getCalendarDate,
+  getField,
+  getHeading,
+  openTab,
+  pressButton,
+} from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
-
-const getDateFromToday = (dayOffset) =>
-  new Date(Date.now() + dayOffset * 86_400_000).toLocaleDateString('en-CA', {
-    timeZone: 'Europe/Paris',
-  });
 
 defineScenario('flight list', async ({ page, phone, createOwner, t, capture }) => {
   const owner = await createOwner();
@@ -16,11 +19,11 @@ defineScenario('flight list', async ({ page, phone, createOwner, t, capture }) =
   });
   const camera = await owner.createItem({ name: 'Film camera', type: 'camera', colour: 'purple' });
   await owner.addFlight('AF1234', [backpack.id, camera.id]);
-  await owner.addFlight('AF1025', [suitcase.id], getDateFromToday(-2));
+  await owner.addFlight('AF1025', [suitcase.id], getCalendarDate(-2));
   await phone.openApp(owner);
 
   await openTab(page, t('common.tabs.flights'));
-  await expect(page.getByRole('heading', { name: t('flights.earlier') })).toBeVisible();
+  await expect(getHeading(page, t('flights.earlier'))).toBeVisible();
   await capture('list');
 
   await phone.updateSettings({ network: 'offline' });
@@ -35,15 +38,15 @@ defineScenario('flight list', async ({ page, phone, createOwner, t, capture }) =
 defineScenario('unusual flights', async ({ page, phone, createOwner, t, capture }) => {
   const owner = await createOwner();
   const item = await owner.createItem({ name: LONG_NAME, isLost: true });
-  await owner.addFlight('KL1405', [item.id], getDateFromToday(1));
-  await owner.addFlight('UA130', [], getDateFromToday(9));
+  await owner.addFlight('KL1405', [item.id], getCalendarDate(1));
+  await owner.addFlight('UA130', [], getCalendarDate(9));
   await phone.openApp(owner);
 
   await openTab(page, t('common.tabs.flights'));
-  await expect(page.getByRole('button', { name: /^UA 130/ })).toBeVisible();
+  await expect(getButton(page, /^UA 130/)).toBeVisible();
   await capture('list-cancelled-long-name');
 
-  await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+  await openTab(page, t('common.tabs.home'));
   await pressButton(page, LONG_NAME);
   await pressButton(page, t('items.actions.linkFlight'));
   await expect(page.getByRole('checkbox', { name: 'KL 1405' })).toBeChecked();
@@ -60,12 +63,12 @@ defineScenario('flights before the first one', async ({ page, phone, createOwner
   await phone.updateSettings({ network: 'offline' });
   await phone.restartApp();
   await openTab(page, t('common.tabs.flights'));
-  await expect(page.getByRole('heading', { name: t('common.loadFailed') })).toBeVisible();
+  await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();
   await capture('error');
 
   await page.unroute('**/api/v1/flights');
   await phone.updateSettings({ network: 'online' });
-  await expect(page.getByRole('heading', { name: t('flights.empty.title') })).toBeVisible();
+  await expect(getHeading(page, t('flights.empty.title'))).toBeVisible();
   await capture('empty');
 });
 
@@ -95,16 +98,16 @@ defineScenario('adding a flight', async ({ page, phone, createOwner, t, capture 
   await capture('add-not-found');
 
   await pressButton(page, t('flights.form.enterManually'));
-  await page.getByRole('textbox', { name: t('flights.form.depIata'), exact: true }).fill('NCE');
+  await getField(page, t('flights.form.depIata')).fill('NCE');
   await pressButton(page, t('flights.form.save'));
   await expect(page.getByRole('alert')).toHaveCount(3);
   await capture('add-manual-errors');
 
-  await page.getByRole('textbox', { name: t('flights.form.arrIata'), exact: true }).fill('SIN');
+  await getField(page, t('flights.form.arrIata')).fill('SIN');
   for (const [field, value] of [
     ['depTime', '22:10'],
     ['arrTime', '17:45'],
-    ['arrDate', getDateFromToday(1)],
+    ['arrDate', getCalendarDate(1)],
   ]) {
     await pressButton(page, new RegExp(`^${t(`flights.form.${field}`)},`));
     await phone.chooseDateOrTime(value);

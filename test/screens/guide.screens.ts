@@ -1,16 +1,23 @@
 // The pictures of the user guide. guide/chapters.ts places each captured state in a chapter.
 import { randomUUID } from 'node:crypto';
 
-import { CDG_AIRPORT, CENTRAL_PARIS, expect, getTagUrl, recordScan, test } from '../e2e/support';
 import {
+  CDG_AIRPORT,
+  CENTRAL_PARIS,
+  expect,
+  getButton,
   getExactButton,
   getField,
-  openSettings,
-  overrideServiceInfo,
-} from '../e2e/support/accountSteps';
-import { openTab } from '../e2e/support/controls';
+  getHeading,
+  getTagUrl,
+  openTab,
+  pressButton,
+  recordScan,
+  test,
+} from '../e2e/support';
+import { openSettings, overrideServiceInfo } from '../e2e/support/accountSteps';
 import type { Fixtures } from '../e2e/support/fixtures';
-import { getButton, openItem } from '../e2e/support/itemSteps';
+import { openItem } from '../e2e/support/itemSteps';
 import { defineScenario } from './support/scenario';
 
 const DEVICE_OPTIONS = { deviceScaleFactor: 2 };
@@ -60,11 +67,11 @@ async function createTraveller(createOwner: Fixtures['createOwner'], language: '
 
 defineScenario('guide: account', async ({ page, phone, t, capture }) => {
   await phone.openApp(undefined, { notificationPermission: 'undetermined' });
-  await getButton(page, t('auth.signIn.createAccount')).click();
+  await pressButton(page, t('auth.signIn.createAccount'));
   await expect(page.getByText(t('auth.signUp.title'))).toBeVisible();
   await capture('sign-up');
 
-  await page.getByRole('button', { name: 'Apple' }).click();
+  await pressButton(page, 'Apple');
   await getField(page, t('auth.fields.name')).fill('Camille Martin');
   await getField(page, t('auth.fields.phone')).fill('+33 6 39 98 12 34');
   await page.getByRole('switch', { name: t('auth.fields.sharePhone') }).click();
@@ -74,19 +81,19 @@ defineScenario('guide: account', async ({ page, phone, t, capture }) => {
 defineScenario('guide: tags', async ({ page, phone, createOwner, language, t, capture }) => {
   await overrideServiceInfo(page, { publicUrl: 'https://example.com' });
   await phone.openApp(await createOwner());
-  await getButton(page, t('dashboard.addItem')).click();
+  await pressButton(page, t('dashboard.addItem'));
   await getField(page, t('items.form.name')).fill(SAMPLE_TEXTS[language].suitcase);
   await page.getByRole('radio', { name: t('common.itemColours.blue') }).click();
   await capture('item-form');
 
-  await getButton(page, t('items.form.save')).click();
+  await pressButton(page, t('items.form.save'));
   await getButton(page, t('items.reportLost')).waitFor();
-  await getButton(page, t('tags.link.title')).click();
-  await expect(page.getByRole('heading', { name: t('tags.link.ready') })).toBeVisible();
+  await pressButton(page, t('tags.link.title'));
+  await expect(getHeading(page, t('tags.link.ready'))).toBeVisible();
   await capture('link-tag');
 
-  await getButton(page, t('tags.link.makeTag')).click();
-  await getButton(page, t('tags.make.label')).click();
+  await pressButton(page, t('tags.link.makeTag'));
+  await pressButton(page, t('tags.make.label'));
   await expect(getButton(page, t('tags.label.share'))).toBeVisible();
   await capture('label');
 });
@@ -118,7 +125,7 @@ defineScenario('guide: lost bag', async (context) => {
   const reply = { id: randomUUID(), text: texts.reply };
   await owner.sendRequest('POST', `/scans/${scan!.id}/messages`, reply);
   await phone.openApp(owner);
-  await getButton(page, texts.finderMessage).click();
+  await pressButton(page, texts.finderMessage);
   await expect(page.getByText(texts.reply)).toBeVisible();
   await capture('conversation');
 
@@ -126,13 +133,13 @@ defineScenario('guide: lost bag', async (context) => {
   await openItem(page, suitcase);
   await capture('item-lost');
 
-  await getButton(page, t('items.actions.claim')).click();
+  await pressButton(page, t('items.actions.claim'));
   await capture('claim');
 
   await phone.restartApp();
   await openItem(page, suitcase);
   await phone.updateSettings({ network: 'offline' });
-  await getButton(page, t('items.markFound')).click();
+  await pressButton(page, t('items.markFound'));
   await getExactButton(page, t('common.back')).click();
   await expect(page.getByRole('status')).toBeHidden();
   await capture('offline');

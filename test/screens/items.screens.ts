@@ -1,31 +1,36 @@
-import { CDG_AIRPORT, createTagCode, expect, getTagUrl, recordScan } from '../e2e/support';
 import {
-  createPhoto,
-  expectItemDetail,
+  CDG_AIRPORT,
+  createTagCode,
+  expect,
   getButton,
-  openItem,
+  getField,
+  getHeading,
+  getTagUrl,
+  pressButton,
   pressDialogButton,
-} from '../e2e/support/itemSteps';
+  recordScan,
+} from '../e2e/support';
+import { createPhoto, expectItemDetail, openItem } from '../e2e/support/itemSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('item form', async ({ page, phone, createOwner, t, capture }) => {
   const claimedItem = await (await createOwner()).createTaggedItem();
-  const nameField = page.getByRole('textbox', { name: t('items.form.name'), exact: true });
+  const nameField = getField(page, t('items.form.name'));
   const receiptField = page.getByRole('textbox', { name: t('items.form.receiptNumber') });
   await phone.openApp(await createOwner(), { deniedPhotoSource: 'camera' });
-  await getButton(page, t('dashboard.addItem')).click();
+  await pressButton(page, t('dashboard.addItem'));
   await expect(nameField).toBeVisible();
   await capture('form-empty');
 
   await receiptField.fill('A1');
-  await getButton(page, t('items.form.save')).click();
+  await pressButton(page, t('items.form.save'));
   await expect(page.getByText(t('items.form.nameRequired'))).toBeVisible();
   await capture('form-invalid');
 
   await nameField.fill('Red suitcase');
   await receiptField.fill('AF 482193');
   await page.getByRole('radio', { name: t('common.itemColours.red') }).click();
-  await getButton(page, t('items.photo.add')).click();
+  await pressButton(page, t('items.photo.add'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('form-photo-source');
 
@@ -33,7 +38,7 @@ defineScenario('item form', async ({ page, phone, createOwner, t, capture }) => 
   await getButton(page, t('common.openSettings')).scrollIntoViewIfNeeded();
   await capture('form-camera-denied');
 
-  await getButton(page, t('items.photo.add')).click();
+  await pressButton(page, t('items.photo.add'));
   await phone.choosePhoto(
     () => pressDialogButton(page, t('items.photo.library')),
     Buffer.from('%PDF'),
@@ -42,20 +47,20 @@ defineScenario('item form', async ({ page, phone, createOwner, t, capture }) => 
   await capture('form-not-an-image');
 
   const photo = await createPhoto(page);
-  await getButton(page, t('items.photo.add')).click();
+  await pressButton(page, t('items.photo.add'));
   await phone.choosePhoto(() => pressDialogButton(page, t('items.photo.library')), photo);
   await expect(getButton(page, t('items.photo.change'))).toBeVisible();
-  await getButton(page, t('tags.link.title')).click();
+  await pressButton(page, t('tags.link.title'));
   await phone.presentTag({ url: getTagUrl(claimedItem.tagCode) });
   await getButton(page, claimedItem.tagCode).scrollIntoViewIfNeeded();
   await capture('form-filled');
 
-  await getButton(page, t('items.form.save')).click();
+  await pressButton(page, t('items.form.save'));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('form-tag-claimed');
 
-  await getButton(page, t('items.tagField.skip')).click();
-  await getButton(page, t('items.form.save')).click();
+  await pressButton(page, t('items.tagField.skip'));
+  await pressButton(page, t('items.form.save'));
   await expectItemDetail(page, 'Red suitcase');
   await capture('detail-photo-no-tag');
 });
@@ -69,26 +74,26 @@ defineScenario('item detail', async ({ page, phone, createOwner, t, capture }) =
   await openItem(page, item);
   await capture('detail-normal');
 
-  await getButton(page, t('items.reportLost')).click();
+  await pressButton(page, t('items.reportLost'));
   await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'lost' }]);
   await capture('detail-lost');
 
-  await getButton(page, t('items.loss.addDetails')).click();
+  await pressButton(page, t('items.loss.addDetails'));
   await page.getByRole('textbox', { name: t('items.loss.lastKnownLocation') }).fill('Lisbon, T1');
   await page.getByRole('textbox', { name: t('items.loss.note') }).fill('Checked in at 14:10.');
   await capture('loss-details');
 
-  await getButton(page, t('common.save')).click();
+  await pressButton(page, t('common.save'));
   await recordScan(item.tagCode);
   await recordScan(item.tagCode, { preset: 'at_baggage_office', ...CDG_AIRPORT });
-  await expect(page.getByRole('button', { name: t('scans.map.open') })).toBeVisible();
-  await page.getByRole('heading', { name: item.name }).scrollIntoViewIfNeeded();
+  await expect(getButton(page, t('scans.map.open'))).toBeVisible();
+  await getHeading(page, item.name).scrollIntoViewIfNeeded();
   await capture('detail-lost-scanned');
 
   await getButton(page, t('tags.unlink.action')).scrollIntoViewIfNeeded();
   await capture('detail-scrolled');
 
-  await getButton(page, t('common.delete')).click();
+  await pressButton(page, t('common.delete'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('detail-delete');
 
@@ -105,23 +110,23 @@ defineScenario('item detail offline', async ({ page, phone, createOwner, t, capt
   await phone.openApp(owner);
   await openItem(page, item);
   await phone.updateSettings({ network: 'offline' });
-  await getButton(page, t('tags.link.title')).click();
+  await pressButton(page, t('tags.link.title'));
   await phone.presentTag({ url: getTagUrl(tagCode) });
-  await getButton(page, t('items.reportLost')).click();
+  await pressButton(page, t('items.reportLost'));
   await expect(page.getByText(t('items.pendingStatus.lostTitle'))).toBeVisible();
   await expect(page.getByText(t('tags.link.queued'))).toBeHidden();
   await capture('detail-pending');
 
-  await getButton(page, t('common.edit')).click();
+  await pressButton(page, t('common.edit'));
   await page.getByRole('radio', { name: t('common.itemTypes.bike') }).click();
   await capture('form-edit-offline');
 
-  await getButton(page, t('common.close')).click();
+  await pressButton(page, t('common.close'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('form-unsaved-changes');
 
   await pressDialogButton(page, t('common.unsavedChanges.discard'));
-  await getButton(page, t('items.markFound')).click();
+  await pressButton(page, t('items.markFound'));
   await (await createOwner()).createTaggedItem({ tagCode });
   await phone.updateSettings({ network: 'online' });
   await expect(page.getByRole('alert')).toBeVisible();

@@ -1,5 +1,4 @@
-import { expect } from '../e2e/support';
-import { getExactButton, getField } from '../e2e/support/accountSteps';
+import { expect, getExactButton, getField } from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('onboarding', async ({ page, phone, createOwner, t, capture }) => {

@@ -1,6 +1,16 @@
-import { CDG_AIRPORT, CENTRAL_PARIS, expect, postFinderForm, recordScan } from '../e2e/support';
+import {
+  CDG_AIRPORT,
+  CENTRAL_PARIS,
+  expect,
+  getButton,
+  getHeading,
+  postFinderForm,
+  pressButton,
+  recordScan,
+  respondUnavailable,
+} from '../e2e/support';
 import { insertScans } from '../e2e/support/scanHistory';
-import { choosePeriod, getMarkers, openScansTab } from '../e2e/support/scanScreens';
+import { choosePeriod, getMarkers, openScansTab } from '../e2e/support/scanSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('scans on the map', async ({ page, phone, createOwner, t, capture }) => {
@@ -22,20 +32,20 @@ defineScenario('scans on the map', async ({ page, phone, createOwner, t, capture
   await recordScan(suitcase.tagCode, { message, ...CDG_AIRPORT });
 
   await phone.openApp(owner);
-  await page.getByRole('button', { name: suitcase.name }).click();
+  await pressButton(page, suitcase.name);
   await page.getByText(t('scans.noLocation')).scrollIntoViewIfNeeded();
   await capture('item-section');
 
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await pressButton(page, t('common.back'));
   await openScansTab(page, t);
   await expect(getMarkers(page)).toHaveCount(4);
   await capture('map');
 
-  await page.getByRole('button', { name: t('scans.map.pinCount', { count: 7 }) }).click();
+  await pressButton(page, t('scans.map.pinCount', { count: 7 }));
   await capture('pin-list');
 
-  await page.getByRole('button', { name: message }).click();
-  await expect(page.getByRole('button', { name: t('scans.pin.reply') })).toBeInViewport();
+  await pressButton(page, message);
+  await expect(getButton(page, t('scans.pin.reply'))).toBeInViewport();
   await capture('pin');
 
   await openScansTab(page, t, 'history');
@@ -87,16 +97,14 @@ defineScenario('scans before the first one', async ({ page, phone, createOwner, 
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('loading');
 
-  await page.route('**/api/v1/scans*', (route) =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable', message: '' } }),
-  );
+  await page.route('**/api/v1/scans*', respondUnavailable);
   await phone.restartApp();
   await openScansTab(page, t);
-  await expect(page.getByRole('heading', { name: t('common.loadFailed') })).toBeVisible();
+  await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();
   await capture('error');
 
   await page.unroute('**/api/v1/scans*');
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await pressButton(page, t('common.retry'));
   await expect(page.getByText(t('scans.map.emptyTitle'))).toBeVisible();
   await capture('map-empty');
 

@@ -1,10 +1,12 @@
-import { createEmailAddress, expect, waitForMailedCode } from '../e2e/support';
 import {
+  createEmailAddress,
+  expect,
   getExactButton,
   getField,
-  openSettings,
-  overrideServiceInfo,
-} from '../e2e/support/accountSteps';
+  pressButton,
+  waitForMailedCode,
+} from '../e2e/support';
+import { openSettings, overrideServiceInfo } from '../e2e/support/accountSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 /** Chromium's PDF plugin paints after the frame has loaded, and signals nothing to the page. */
@@ -15,7 +17,7 @@ defineScenario('settings', async ({ page, phone, createOwner, t, capture }) => {
   await openSettings(page, t);
   await capture('filled');
 
-  await page.getByRole('button', { name: t('settings.appearance.title') }).click();
+  await pressButton(page, t('settings.appearance.title'));
   await capture('appearance');
   await getExactButton(page, t('common.cancel')).click();
 
@@ -61,7 +63,7 @@ defineScenario('contact details and preview', async ({ page, phone, createOwner,
   await capture('preview-lost');
 
   await getExactButton(page, t('common.back')).click();
-  await page.getByRole('button', { name: 'Camille Martin' }).click();
+  await pressButton(page, 'Camille Martin');
   await capture('contact-details');
 });
 

@@ -1,5 +1,4 @@
-import { expect, pressButton } from '../e2e/support';
-import { pressDialogButton } from '../e2e/support/itemSteps';
+import { expect, pressButton, pressDialogButton } from '../e2e/support';
 import { reviewRejectedLink } from '../e2e/support/rejectedLink';
 import { defineScenario, LONG_NAME } from './support/scenario';
 

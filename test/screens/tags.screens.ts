@@ -1,36 +1,50 @@
-import { createTagCode, expect, getTagUrl } from '../e2e/support';
-import { getButton, openItem, pressDialogButton, typeTagCode } from '../e2e/support/itemSteps';
+import type { Page } from '@playwright/test';
+
+import {
+  createTagCode,
+  expect,
+  getHeading,
+  getTagUrl,
+  pressButton,
+  pressDialogButton,
+} from '../e2e/support';
+import { openItem, typeTagCode } from '../e2e/support/itemSteps';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
-defineScenario('link a tag', async ({ page, phone, createOwner, t, capture }) => {
-  async function captureHeading(stateName: string, name: string) {
-    await expect(page.getByRole('heading', { name })).toBeVisible();
+/** Returns a function that captures a state once its heading is visible. */
+function createHeadingCapture(page: Page, capture: (stateName: string) => Promise<void>) {
+  return async function captureHeading(stateName: string, heading: string) {
+    await expect(getHeading(page, heading)).toBeVisible();
     await capture(stateName);
-  }
-  const scanAgain = () => getButton(page, t('tags.link.scanAgain')).click();
+  };
+}
+
+defineScenario('link a tag', async ({ page, phone, createOwner, t, capture }) => {
+  const captureHeading = createHeadingCapture(page, capture);
+  const pressScanAgain = () => pressButton(page, t('tags.link.scanAgain'));
   const owner = await createOwner();
   const item = await owner.createItem();
   const otherItem = await owner.createTaggedItem({ name: LONG_NAME });
   const claimedItem = await (await createOwner()).createTaggedItem();
   await phone.openApp(owner);
   await openItem(page, item);
-  await getButton(page, t('tags.link.title')).click();
+  await pressButton(page, t('tags.link.title'));
   await captureHeading('link-ready', t('tags.link.ready'));
 
   await phone.presentTag({ url: 'https://example.com/menu' });
   await captureHeading('link-no-code', t('tags.nfc.noCode.title'));
 
-  await scanAgain();
+  await pressScanAgain();
   await phone.presentTag({ url: getTagUrl(claimedItem.tagCode) });
   await captureHeading('link-claimed', t('tags.link.refused'));
 
-  await scanAgain();
+  await pressScanAgain();
   await phone.presentTag({ url: getTagUrl(otherItem.tagCode) });
   await captureHeading('link-move', t('tags.move.title'));
 
   await pressDialogButton(page, t('common.cancel'));
   await phone.updateSettings({ nfc: 'disabled' });
-  await scanAgain();
+  await pressScanAgain();
   await captureHeading('link-nfc-off', t('tags.nfc.disabled.title'));
 
   await phone.updateSettings({ nfc: 'unsupported' });
@@ -41,22 +55,19 @@ defineScenario('link a tag', async ({ page, phone, createOwner, t, capture }) =>
   await capture('link-typed-claimed');
 
   await phone.updateSettings({ nfc: 'available' });
-  await getButton(page, t('tags.link.scanTag')).click();
+  await pressButton(page, t('tags.link.scanTag'));
   await phone.presentTag({ url: `https://tags.example.com/t/${createTagCode()}` });
   await captureHeading('link-foreign', t('tags.foreign.title'));
 });
 
 defineScenario('make a tag', async ({ page, phone, createOwner, t, capture }) => {
-  async function captureHeading(stateName: string, name: string) {
-    await expect(page.getByRole('heading', { name })).toBeVisible();
-    await capture(stateName);
-  }
+  const captureHeading = createHeadingCapture(page, capture);
   const owner = await createOwner();
   const item = await owner.createItem({ name: LONG_NAME, colour: 'yellow' });
   await phone.openApp(owner);
   await openItem(page, item);
-  await getButton(page, t('tags.link.title')).click();
-  await getButton(page, t('tags.link.makeTag')).click();
+  await pressButton(page, t('tags.link.title'));
+  await pressButton(page, t('tags.link.makeTag'));
   await captureHeading('make', t('tags.make.heading'));
 
   await phone.updateSettings({ network: 'offline' });
@@ -64,16 +75,16 @@ defineScenario('make a tag', async ({ page, phone, createOwner, t, capture }) =>
   await capture('make-offline');
 
   await phone.updateSettings({ network: 'online' });
-  await getButton(page, t('tags.make.sticker')).click();
+  await pressButton(page, t('tags.make.sticker'));
   await captureHeading('sticker-instructions', t('tags.sticker.address'));
 
-  await getButton(page, t('tags.sticker.start')).click();
+  await pressButton(page, t('tags.sticker.start'));
   await captureHeading('sticker-waiting', t('tags.sticker.ready'));
 
   await phone.presentTag({ url: null, defect: 'tooSmall' });
   await captureHeading('sticker-failed', t('tags.nfc.tooSmall.title'));
 
-  await getButton(page, t('common.retry')).click();
+  await pressButton(page, t('common.retry'));
   await phone.presentTag({ url: 'https://example.com/menu' });
   await captureHeading('sticker-overwrite', t('tags.sticker.overwriteTitle'));
 
@@ -81,11 +92,11 @@ defineScenario('make a tag', async ({ page, phone, createOwner, t, capture }) =>
   await phone.presentTag({ url: null });
   await captureHeading('sticker-written', t('tags.sticker.writtenTitle'));
 
-  await getButton(page, t('tags.lock.action')).click();
+  await pressButton(page, t('tags.lock.action'));
   await captureHeading('sticker-lock', t('tags.lock.title'));
 
   await pressDialogButton(page, t('common.cancel'));
-  await getButton(page, t('tags.sticker.printLabel')).click();
+  await pressButton(page, t('tags.sticker.printLabel'));
   await captureHeading('label', t('tags.label.title'));
 });
 
@@ -95,9 +106,9 @@ defineScenario('label of a pending tag', async ({ page, phone, createOwner, t, c
   await phone.openApp(owner);
   await openItem(page, item);
   await phone.updateSettings({ network: 'offline' });
-  await getButton(page, t('tags.link.title')).click();
+  await pressButton(page, t('tags.link.title'));
   await phone.presentTag({ url: getTagUrl(createTagCode()) });
-  await getButton(page, t('tags.make.label')).click();
+  await pressButton(page, t('tags.make.label'));
   await expect(page.getByText(t('tags.unconfirmed.title'))).toBeVisible();
   await expect(page.getByText(t('tags.link.queued'))).toBeHidden();
   await capture('label-unconfirmed');

@@ -1,4 +1,4 @@
-import { expect, openTab, pressButton } from '../e2e/support';
+import { expect, getButton, getHeading, openTab, pressButton } from '../e2e/support';
 import { defineScenario, LONG_NAME } from './support/scenario';
 
 defineScenario('assigned tracker', async ({ page, phone, createOwner, t, capture }) => {
@@ -22,10 +22,10 @@ defineScenario('assigned tracker', async ({ page, phone, createOwner, t, capture
   await phone.openApp(owner);
 
   await openTab(page, t('common.tabs.tracker'));
-  await expect(page.getByRole('heading', { name: suitcase.name })).toBeVisible();
+  await expect(getHeading(page, suitcase.name)).toBeVisible();
   await capture('assigned');
 
-  await page.getByRole('button', { name: t('tracker.remove') }).scrollIntoViewIfNeeded();
+  await getButton(page, t('tracker.remove')).scrollIntoViewIfNeeded();
   await capture('log-and-options');
 
   await pressButton(page, t('tracker.remove'));
@@ -39,7 +39,7 @@ defineScenario('tracker without Find My', async ({ page, phone, createOwner, t, 
   await phone.openApp(owner, { hasFindMy: false });
 
   await openTab(page, t('common.tabs.tracker'));
-  await expect(page.getByRole('heading', { name: t('tracker.unassigned') })).toBeVisible();
+  await expect(getHeading(page, t('tracker.unassigned'))).toBeVisible();
   await capture('unassigned-no-find-my');
 
   await phone.updateSettings({ network: 'offline' });
@@ -53,7 +53,7 @@ defineScenario('tracker before registration', async ({ page, phone, createOwner,
   await phone.openApp(await createOwner());
 
   await openTab(page, t('common.tabs.tracker'));
-  await expect(page.getByRole('heading', { name: t('tracker.empty.title') })).toBeVisible();
+  await expect(getHeading(page, t('tracker.empty.title'))).toBeVisible();
   await capture('empty');
 
   await pressButton(page, t('tracker.register'));

@@ -4,15 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Credentials } from '@/api/auth';
 import type { ServiceInfo } from '@/api/types';
 
-import { openTab, pressButton } from './controls';
-
-export function getField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
-
-export function getExactButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getExactButton, getField, openTab, pressButton } from './controls';
 
 async function fillCredentials(page: Page, t: TFunction, { email, password }: Credentials) {
   await getField(page, t('auth.fields.email')).fill(email);

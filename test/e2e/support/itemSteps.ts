@@ -1,18 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-export const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-
-/** Leaves out the screens that stay mounted below the current one. */
-export const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
-export async function pressDialogButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
+import { getButton, getField, getHeading, pressButton } from './controls';
 
 export async function expectItemDetail(page: Page, itemName: string): Promise<void> {
-  await expect(page.getByRole('heading', { name: itemName })).toBeVisible();
+  await expect(getHeading(page, itemName)).toBeVisible();
 }
 
 /** From the Dashboard to Item detail. */
@@ -23,15 +15,15 @@ export async function openItem(page: Page, { name }: { name: string }): Promise<
 
 /** From the Dashboard to an Add item form whose name is filled in. */
 export async function startNewItem(page: Page, t: TFunction, name: string): Promise<void> {
-  await getButton(page, t('dashboard.addItem')).click();
-  await page.getByRole('textbox', { name: t('items.form.name'), exact: true }).fill(name);
+  await pressButton(page, t('dashboard.addItem'));
+  await getField(page, t('items.form.name')).fill(name);
 }
 
 /** On the Link ID tag screen, types and submits `input`. */
 export async function typeTagCode(page: Page, t: TFunction, input: string): Promise<void> {
-  await getButton(page, t('tags.link.typeCode')).click();
+  await pressButton(page, t('tags.link.typeCode'));
   await page.getByRole('textbox', { name: t('tags.code.label') }).fill(input);
-  await getButton(page, t('tags.code.submit')).click();
+  await pressButton(page, t('tags.code.submit'));
 }
 
 /** A 400x300 PNG of a red suitcase, drawn by the browser. */

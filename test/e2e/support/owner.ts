@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { components } from '@/api/schema';
 
-import { fetchSentPushes } from '../../../dev/outbox';
+import { getCalendarDate } from './calendar';
 import { apiUrl } from './environment';
 import { createClientHeaders, createEmailAddress, createTagCode } from './randomValues';
 
@@ -78,13 +78,25 @@ export class Owner {
   }
 
   /** Adds the first leg that the flight source returns. `date` defaults to today in Paris. */
-  async addFlight(flightIata: string, itemIds: string[] = [], date = getTodayInParis()) {
+  async addFlight(flightIata: string, itemIds: string[] = [], date = getCalendarDate(0)) {
     const { legs, fetchedAt } = await this.sendRequest<Schemas['FlightLookup']>(
       'GET',
       `/flight-legs?${new URLSearchParams({ flightIata, date })}`,
     );
     const flight = { id: randomUUID(), flightIata, date, leg: legs[0], fetchedAt, itemIds };
     return this.sendRequest<Schemas['Flight']>('POST', '/flights', { ...flight, isManual: false });
+  }
+
+  getAccount(): Promise<Schemas['User']> {
+    return this.sendRequest('GET', '/account');
+  }
+
+  getTrackerState(): Promise<Schemas['TrackerState']> {
+    return this.sendRequest('GET', '/tracker');
+  }
+
+  async listFlights(): Promise<Schemas['Flight'][]> {
+    return (await this.sendRequest<{ flights: Schemas['Flight'][] }>('GET', '/flights')).flights;
   }
 
   async listItems(): Promise<Item[]> {
@@ -104,13 +116,4 @@ export class Owner {
     const [scan] = await this.listScans();
     await this.sendRequest('POST', `/scans/${scan!.id}/close`);
   }
-
-  /** What the server has pushed to `pushToken`, oldest first. */
-  async listPushes() {
-    return (await fetchSentPushes(apiUrl)).filter(({ token }) => token === this.pushToken);
-  }
-}
-
-function getTodayInParis(): string {
-  return new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
 }

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './controls';
+import { getHeading, pressButton } from './controls';
 import type { Fixtures } from './fixtures';
 import { expectItemDetail, openItem, typeTagCode } from './itemSteps';
 
@@ -20,5 +20,5 @@ export async function reviewRejectedLink({ page, phone, createOwner, t }: Contex
   await phone.updateSettings({ network: 'online' });
 
   await pressButton(page, t('sync.review'));
-  await expect(page.getByRole('heading', { name: t('sync.title') })).toBeVisible();
+  await expect(getHeading(page, t('sync.title'))).toBeVisible();
 }

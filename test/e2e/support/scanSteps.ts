@@ -1,16 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getExactButton, getHeading, openTab, pressButton } from './controls';
 import type { Owner } from './owner';
 import type { Phone } from './phone';
 
 export async function openScansTab(page: Page, t: TFunction, view: 'map' | 'history' = 'map') {
-  await page.getByRole('tab', { name: t('common.tabs.scans') }).click();
+  await openTab(page, t('common.tabs.scans'));
   await page.getByRole('radio', { name: t(`scans.views.${view}`) }).click();
 }
 
 export async function choosePeriod(page: Page, t: TFunction, dayCount: number) {
-  await page.getByRole('button', { name: t('scans.filters.period') }).click();
+  await pressButton(page, t('scans.filters.period'));
   await page.getByRole('radio', { name: t('scans.filters.lastDays', { count: dayCount }) }).click();
 }
 
@@ -27,21 +28,15 @@ export async function openLatestScan(phone: Phone, owner: Owner) {
 export async function sendReply(page: Page, t: TFunction, text: string) {
   const composer = page.getByRole('textbox', { name: t('conversation.composer.label') });
   await composer.fill(text);
-  await page.getByRole('button', { name: t('conversation.composer.send'), exact: true }).click();
+  await getExactButton(page, t('conversation.composer.send')).click();
   await expect(composer).toHaveValue('');
 }
 
 export async function openClaimScreen(page: Page, t: TFunction, itemName: string) {
-  await page.getByRole('button', { name: new RegExp(`^${itemName}`) }).click();
+  await pressButton(page, new RegExp(`^${itemName}`));
   await page
     .getByRole('button', { name: t('items.actions.claim') })
     .first()
     .click();
-  await expect(page.getByRole('heading', { name: t('claim.card.title') })).toBeVisible();
-}
-
-/** The `YYYY-MM-DD` date `dayOffset` days from today, in the simulated phone's time zone. */
-export function getCalendarDate(dayOffset: number): string {
-  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
-  return new Date(Date.parse(today) + dayOffset * 86_400_000).toISOString().slice(0, 10);
+  await expect(getHeading(page, t('claim.card.title'))).toBeVisible();
 }
