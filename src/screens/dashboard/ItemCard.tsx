@@ -15,14 +15,21 @@ import { UnreadMessageRow } from './UnreadMessageRow';
 
 export const ITEM_TILE_SIZE = 84;
 const COMPACT_TILE_SIZE = 56;
-const MIN_WIDTH_FOR_LARGE_TILE = 360;
+/** Below this width the tile shrinks and the badges move under the name. */
+const MIN_REGULAR_WIDTH = 360;
 
 export const ItemCard = memo(function ItemCard({ item }: { item: Item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasLargeTile = width / fontScale >= MIN_WIDTH_FOR_LARGE_TILE;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const badges = (
+    <>
+      <ItemStatusBadge status={item.status} />
+      <SyncBadge operationKey={`items/${item.id}`} />
+    </>
+  );
 
   return (
     <Card style={item.status === 'lost' && styles.lostCard}>
@@ -30,21 +37,21 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Item }) {
         onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
         style={styles.summary}
       >
-        <ItemTile item={item} size={hasLargeTile ? ITEM_TILE_SIZE : COMPACT_TILE_SIZE} />
+        <ItemTile item={item} size={isCompact ? COMPACT_TILE_SIZE : ITEM_TILE_SIZE} />
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <View style={styles.title}>
               <Text variant="cardTitle" numberOfLines={2}>
                 {item.name}
               </Text>
-              <Text variant="small" color="mutedText">
-                {t(`common.itemTypes.${item.type}`)}
-              </Text>
+              <View style={styles.typeRow}>
+                <Text variant="small" color="mutedText" style={styles.type}>
+                  {t(`common.itemTypes.${item.type}`)}
+                </Text>
+                {isCompact && badges}
+              </View>
             </View>
-            <View style={styles.badges}>
-              <ItemStatusBadge status={item.status} />
-              <SyncBadge operationKey={`items/${item.id}`} />
-            </View>
+            {!isCompact && <View style={styles.badges}>{badges}</View>}
           </View>
           <ItemFacts item={item} />
         </View>
@@ -60,5 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   details: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
   titleRow: { flexDirection: 'row', gap: spacing.m },
   title: { flex: 1 },
+  typeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  type: { flexGrow: 1 },
   badges: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '55%' },
 }));
