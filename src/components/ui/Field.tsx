@@ -64,6 +64,7 @@ export const useInputFrameStyles = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.dangerText },
+  invalidFocused: { boxShadow: `0 0 0 1px ${colors.dangerText}` },
 }));
 
 const styles = StyleSheet.create({

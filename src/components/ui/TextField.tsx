@@ -44,8 +44,8 @@ export function TextField({
       <View
         style={[
           frameStyles.frame,
+          isFocused && (error ? frameStyles.invalidFocused : frameStyles.focused),
           Boolean(error) && frameStyles.invalid,
-          isFocused && frameStyles.focused,
         ]}
       >
         {icon && <Icon icon={icon} color="mutedText" />}
