@@ -71,6 +71,8 @@ export function defineScenario(
 
     async function capture(stateName: string, targetPage = page) {
       testInfo.setTimeout(testInfo.timeout + 60_000);
+      // A toast covers part of the state, and would expire between two variants.
+      await expect(page.getByTestId('toast-pressable')).toHaveCount(0);
       // The pointer would otherwise leave a hover state on the last control.
       await targetPage.mouse.move(0, 0);
       for (const variant of variants) {
