@@ -1,4 +1,4 @@
-// Prints assets/guide/<language>.pdf from the pictures that test/screens/guide.screens.ts captured.
+// Prints assets/guide/<language>.pdf from the screenshots that test/screens/guide.screens.ts captured.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,12 +8,12 @@ import type { Language } from '@/api/types';
 
 import { chromiumLaunchOptions } from '../scripts/chromium';
 import { PROJECT_DIRECTORY } from '../scripts/devServer';
-import { CHAPTER_PICTURES } from './chapters';
+import { CHAPTER_SCREENSHOTS } from './chapters';
 import { renderGuide } from './renderGuide';
 
 const LANGUAGES: Language[] = ['en', 'fr'];
-/** Both PDFs ship in the app, so their pictures are reduced to what a phone displays. */
-const PICTURE_ENCODING = { width: 390, quality: 0.58 };
+/** Both PDFs ship in the app, so their screenshots are reduced to what a phone displays. */
+const SCREENSHOT_ENCODING = { width: 390, quality: 0.58 };
 const MAX_PDF_SIZE_BYTES = 700_000;
 
 /** Chromium copies JPEG data into a PDF unchanged, and stores any other image losslessly. */
@@ -28,22 +28,22 @@ function encodeAsJpeg(page: Page, pngPath: string): Promise<string> {
       canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
       return canvas.toDataURL('image/jpeg', quality);
     },
-    { source: `data:image/png;base64,${readFileSync(pngPath, 'base64')}`, ...PICTURE_ENCODING },
+    { source: `data:image/png;base64,${readFileSync(pngPath, 'base64')}`, ...SCREENSHOT_ENCODING },
   );
 }
 
-async function loadPictures(page: Page, language: Language): Promise<Map<string, string>> {
-  const pictureUrls = new Map<string, string>();
-  for (const name of Object.values(CHAPTER_PICTURES).flat()) {
+async function loadScreenshots(page: Page, language: Language): Promise<Map<string, string>> {
+  const screenshotUrls = new Map<string, string>();
+  for (const name of Object.values(CHAPTER_SCREENSHOTS).flat()) {
     const fileName = `${name}.${language}-390-light.png`;
     const pngPath = path.join(PROJECT_DIRECTORY, 'screenshots/guide', fileName);
-    pictureUrls.set(name, await encodeAsJpeg(page, pngPath));
+    screenshotUrls.set(name, await encodeAsJpeg(page, pngPath));
   }
-  return pictureUrls;
+  return screenshotUrls;
 }
 
 async function printGuide(page: Page, language: Language): Promise<void> {
-  await page.setContent(renderGuide(language, await loadPictures(page, language)));
+  await page.setContent(renderGuide(language, await loadScreenshots(page, language)));
   const overflowingIds = await page.evaluate(async () => {
     await document.fonts.ready;
     return [...document.querySelectorAll('section[id]')]

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
 /** The chapters in reading order, with the states that test/screens/guide.screens.ts captures. */
-export const CHAPTER_PICTURES = {
+export const CHAPTER_SCREENSHOTS = {
   account: ['sign-up', 'onboarding'],
   items: ['dashboard', 'item-form'],
   linkTag: ['link-tag'],
@@ -17,7 +17,7 @@ export const CHAPTER_PICTURES = {
   settings: ['settings'],
 } as const;
 
-export type ChapterId = keyof typeof CHAPTER_PICTURES;
+export type ChapterId = keyof typeof CHAPTER_SCREENSHOTS;
 
 /** Returns the app's own text for `key` as bold HTML, so that the guide matches the screens. */
 export type FormatLabel = (key: ParseKeys) => string;

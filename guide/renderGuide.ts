@@ -6,12 +6,12 @@ import illustrations from '@/components/ui/illustrationSources.json';
 import { createI18n } from '@/i18n/createI18n';
 import { escapeHtml } from '@/utils/escapeHtml';
 
-import { CHAPTER_PICTURES, type Chapter, type ChapterId, type GuideText } from './chapters';
+import { CHAPTER_SCREENSHOTS, type Chapter, type ChapterId, type GuideText } from './chapters';
 import { createEnglishText } from './en';
 import { createFrenchText } from './fr';
 
 const TEXT_FACTORIES = { en: createEnglishText, fr: createFrenchText };
-const CHAPTER_IDS = Object.keys(CHAPTER_PICTURES) as ChapterId[];
+const CHAPTER_IDS = Object.keys(CHAPTER_SCREENSHOTS) as ChapterId[];
 const FONT_FACES = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
 
 function renderList<Entry>(
@@ -39,25 +39,29 @@ function renderCover(title: string, tagline: string): string {
 }
 
 function renderContents({ introduction, contentsTitle, chapters, limits }: GuideText): string {
-  const stepPictures = [illustrations.logo, illustrations.backpack, illustrations.suitcase];
+  const stepIllustrations = [illustrations.logo, illustrations.backpack, illustrations.suitcase];
   const links = [...CHAPTER_IDS.map((id) => [id, chapters[id].title]), ['limits', limits.title]];
   return `<section>
     <h2>${introduction.title}</h2>
     <div class="overview">${renderList(
       introduction.steps,
       ({ title, text }, index) =>
-        `<div>${stepPictures[index]}<h3>${title}</h3><p>${text}</p></div>`,
+        `<div>${stepIllustrations[index]}<h3>${title}</h3><p>${text}</p></div>`,
     )}</div>
     <h2>${contentsTitle}</h2>
     <nav>${renderList(links, ([id, title]) => `<a href="#${id}">${title}</a>`)}</nav>
   </section>`;
 }
 
-function renderChapter(id: ChapterId, chapter: Chapter, pictureUrls: Map<string, string>): string {
-  const pictures = CHAPTER_PICTURES[id];
-  return `<section id="${id}" class="${pictures.length > 1 ? 'wide-figure' : ''}">
+function renderChapter(
+  id: ChapterId,
+  chapter: Chapter,
+  screenshotUrls: Map<string, string>,
+): string {
+  const screenshots = CHAPTER_SCREENSHOTS[id];
+  return `<section id="${id}" class="${screenshots.length > 1 ? 'wide-figure' : ''}">
     <header><h2>${chapter.title}</h2><p>${chapter.text}</p></header>
-    <figure>${renderList(pictures, (name) => `<img alt="" src="${pictureUrls.get(name)}">`)}</figure>
+    <figure>${renderList(screenshots, (name) => `<img alt="" src="${screenshotUrls.get(name)}">`)}</figure>
     <ol>${renderList(chapter.steps, (step) => `<li>${step}</li>`)}</ol>
     <aside>${chapter.note}</aside>
   </section>`;
@@ -70,15 +74,15 @@ function renderLimits({ title, text, topics }: GuideText['limits']): string {
   </section>`;
 }
 
-/** A self-contained document with one `section` a page. `pictureUrls` is keyed by picture name. */
-export function renderGuide(language: Language, pictureUrls: Map<string, string>): string {
+/** A self-contained document with one `section` a page. `screenshotUrls` is keyed by screenshot name. */
+export function renderGuide(language: Language, screenshotUrls: Map<string, string>): string {
   const { t } = createI18n(language);
   const text = TEXT_FACTORIES[language]((key) => `<b>${escapeHtml(t(key))}</b>`);
   const title = t('settings.guide.title');
   const pages = [
     renderCover(title, t('common.tagline')),
     renderContents(text),
-    ...CHAPTER_IDS.map((id) => renderChapter(id, text.chapters[id], pictureUrls)),
+    ...CHAPTER_IDS.map((id) => renderChapter(id, text.chapters[id], screenshotUrls)),
     renderLimits(text.limits),
   ];
   // French puts a space before these marks, and a line must not break there.

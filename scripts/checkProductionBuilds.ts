@@ -9,7 +9,7 @@ import sampleAccount from '../dev/sampleAccount.json';
 import { PROJECT_DIRECTORY, SERVER_DIRECTORY } from './devServer';
 import { createTemporaryDirectory, runExpoForRelease } from './releaseEnvironment';
 
-const MAXIMUM_BUNDLE_BYTES = 7_500_000;
+const MAX_BUNDLE_BYTES = 7_500_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
 /** Strings that only the stand-ins, the fakes and the test login contain. */
@@ -47,8 +47,8 @@ function checkAppBundles(): void {
     console.log(`${platform} bundle: ${(bytecode.length / 1e6).toFixed(2)} MB`);
     assert.equal(bytecode.toString('hex', 0, 8), HERMES_MAGIC_NUMBER, `${bundle} is not bytecode`);
     assert(
-      bytecode.length < MAXIMUM_BUNDLE_BYTES,
-      `The ${platform} bundle exceeds ${MAXIMUM_BUNDLE_BYTES} bytes`,
+      bytecode.length < MAX_BUNDLE_BYTES,
+      `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`,
     );
     checkContent(`${platform} bundle`, bytecode);
   }

@@ -18,7 +18,7 @@ test('passes the API origin to the app without a trailing slash', () => {
 });
 
 test.each([LAN_URL, 'revoir.example', 'https://revoir.example/api/v1', undefined])(
-  'a release build refuses the API URL %p',
+  'a release build rejects the API URL %p',
   (url) => {
     expect(() => loadConfig({ EXPO_PUBLIC_API_URL: url })).toThrow('must be an https origin');
   },
@@ -29,7 +29,7 @@ test('a development build accepts an http API URL', () => {
   expect(config.extra).toEqual({ apiUrl: LAN_URL });
 });
 
-test('a production bundle refuses an http API URL despite APP_VARIANT', () => {
+test('a production bundle rejects an http API URL despite APP_VARIANT', () => {
   expect(() =>
     loadConfig({
       APP_VARIANT: 'development',

@@ -1,6 +1,6 @@
-import type { PhotoSource } from '@/services/photos/photoPicker';
 import type { SavedDocument } from '@/services/documents/documentService';
 import type { NfcAvailability, NfcSessionFailure } from '@/services/nfc/nfcService';
+import type { PhotoSource } from '@/services/photos/photoPicker';
 import type { NotificationPermission } from '@/services/push/pushDevice';
 
 export const DEVICE_STORAGE_KEY = 'preview.device';
@@ -8,7 +8,7 @@ export const DEVICE_STORAGE_KEY = 'preview.device';
 export const DEVICE_CHANGE_EVENT = 'devicechange';
 
 export interface DeviceSettings {
-  /** `unresponsive` is connected without internet: requests are never answered. */
+  /** `unresponsive` is connected without internet: requests get no response. */
   network: 'online' | 'offline' | 'unresponsive';
   nfc: NfcAvailability;
   notificationPermission: NotificationPermission;

@@ -15,7 +15,7 @@ interface AppErrorDetails {
 export class AppError extends Error {
   override readonly name = 'AppError';
   readonly code: AppErrorCode;
-  /** The HTTP status, when the server answered. */
+  /** The HTTP status, when the server responded. */
   readonly status?: number;
   /** The request field that failed validation. */
   readonly field?: string;

@@ -69,7 +69,7 @@ function readError({ status, headers }: Response, body: ErrorBody | undefined): 
   if (body?.code) {
     return new AppError(body.code, { status, field: body.field ?? undefined, retryAfterMs });
   }
-  // Without an error code the answer came from a proxy, and the server never saw the request.
+  // Without an error code the response came from a proxy, and the server never saw the request.
   if (status === 413) return new AppError('payload_too_large', { status });
   return new AppError('network', { status, retryAfterMs });
 }

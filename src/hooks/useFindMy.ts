@@ -4,7 +4,7 @@ import { useAdapters } from '@/services/AdaptersContext';
 
 import { useRunAction } from './useRunAction';
 
-/** `hasFindMy` is null until the system has answered. */
+/** `hasFindMy` is null until the system has responded. */
 export function useFindMy() {
   const { systemLinks } = useAdapters();
   const runAction = useRunAction();

@@ -23,7 +23,7 @@ export function useFlightRefresh(): () => Promise<void> {
   );
 
   const refresh = useCallback(async () => {
-    // After a failure the last data stays on screen, and its stamp shows its age.
+    // After a failure the last data stays on screen, and its timestamp shows its age.
     if (canRefresh) await refreshFlights().catch(() => {});
   }, [canRefresh, refreshFlights]);
 

@@ -5,7 +5,7 @@ import { useIsOffline, useIsPending } from '@/store';
 const NOTICE_DELAY_MS = 1000;
 
 /**
- * True while a write under `operationKey` is pending offline, or has been pending for a moment.
+ * True while a write under `operationKey` is pending offline, or has been pending for `NOTICE_DELAY_MS`.
  * An indicator for a write that succeeds at once would only flash and shift the layout.
  */
 export function useIsNoticeablyPending(operationKey: string): boolean {

@@ -10,7 +10,7 @@ export type NextTagStep =
   | [name: 'MakeTag' | 'TagLabel', params: { itemId: string }]
   | [name: 'WriteSticker', params: RootStackParamList['WriteSticker']];
 
-/** The questions asked around a change of tag. `itemId` is undefined for an unsaved item. */
+/** The confirmation dialogs for a change of tag. `itemId` is undefined for an unsaved item. */
 export function useTagPrompts(itemId: string | undefined) {
   const { t } = useTranslation();
   const { requestConfirmation } = useDialogs();

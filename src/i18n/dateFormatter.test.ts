@@ -6,12 +6,12 @@ const NOW = new Date('2027-01-11T14:35:00+01:00');
 const createFormatter = (language, regionCode = 'GB') =>
   createDateFormatter({ t: createI18n(language).t, language, regionCode, now: NOW });
 
-test('a stamp from today is the time alone', () => {
-  expect(createFormatter('en').formatStamp('2027-01-11T13:32:00Z')).toBe('14:32');
+test('a timestamp from today is the time alone', () => {
+  expect(createFormatter('en').formatTimestamp('2027-01-11T13:32:00Z')).toBe('14:32');
 });
 
-test('a stamp from another day includes the date', () => {
-  expect(createFormatter('en').formatStamp('2027-01-10T13:32:00Z')).toBe('10 Jan, 14:32');
+test('a timestamp from another day includes the date', () => {
+  expect(createFormatter('en').formatTimestamp('2027-01-10T13:32:00Z')).toBe('10 Jan, 14:32');
 });
 
 test.each([

@@ -61,8 +61,8 @@ export function createDateFormatter({ t, language, regionCode, now }: DateFormat
   const formatDayAndTime = (input: DateInput) =>
     t('common.dates.dayAndTime', { day: formatDay(input), time: formatTime(input) });
 
-  /** "14:32" today and "10 Jan, 14:32" on another day, for "as of" stamps. */
-  const formatStamp = (input: DateInput) =>
+  /** "14:32" today and "10 Jan, 14:32" on another day, for "as of" timestamps. */
+  const formatTimestamp = (input: DateInput) =>
     getDayOffset(input) === 0
       ? formatTime(input)
       : t('common.dates.dayAndTime', { day: formatDate(input), time: formatTime(input) });
@@ -88,7 +88,7 @@ export function createDateFormatter({ t, language, regionCode, now }: DateFormat
     formatWeekdayDate,
     formatDay,
     formatDayAndTime,
-    formatStamp,
+    formatTimestamp,
     formatAge,
   };
 }

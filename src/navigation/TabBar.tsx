@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, spacing } from '@/theme';
 
 /** Five labels share the width of the screen, so they scale as little as the system's tab labels. */
 const MAX_LABEL_SCALE = 1.15;
@@ -73,7 +73,7 @@ function TabButton({ label, icon, unreadCount, isSelected, onPress }: TabButtonP
       style={styles.tab}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        {icon && <Icon icon={icon} size={22} color={color} />}
+        {icon && <Icon icon={icon} size={iconSizes.xxl} color={color} />}
         {hasUnread && (
           <View style={styles.badge}>
             <Text variant="chip" color="onPrimary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>

@@ -33,7 +33,7 @@ export function createAppStore(environment: StoreEnvironment) {
       store.setState((state) => ({ serviceInfo: shareStructure(state.serviceInfo, serviceInfo) }));
   });
 
-  function contactServer() {
+  function syncDeviceState() {
     void refreshServiceInfo();
     void sessionManager.revokeEndedSessions();
   }
@@ -81,8 +81,8 @@ export function createAppStore(environment: StoreEnvironment) {
     /** Resolves once the cache is readable. It never waits for the network. */
     async start() {
       subscriptions = [
-        environment.connectivity.onChange((isConnected) => isConnected && contactServer()),
-        environment.onForeground(contactServer),
+        environment.connectivity.onChange((isConnected) => isConnected && syncDeviceState()),
+        environment.onForeground(syncDeviceState),
       ];
       await sessionManager.restoreSession(restoreDeviceState());
     },

@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 60_000;
 
-/** Doubles with each failure. The jitter keeps phones from returning together after an outage. */
+/** Doubles with each failure. The jitter keeps clients from retrying at the same time after an outage. */
 export function getBackoffDelayMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);

@@ -13,7 +13,7 @@ export interface UserState extends StoredUserState {
   /** What screens show: `snapshot`, the server's last known data, with `queue` applied over it. */
   view: UserData;
   isConnected: boolean;
-  /** False after a request got no answer, until another one gets any. */
+  /** False after a request got no response, until another one gets any. */
   isServerReachable: boolean;
   /** The collections whose latest fetch failed. */
   syncErrors: Partial<Record<Collection, AppErrorCode>>;
@@ -88,7 +88,7 @@ export function createUserStore(storage: UserStorage, storedState: StoredUserSta
       });
     },
 
-    /** Records the server's answer, also when the storage fails: a replay is harmless. */
+    /** Records the server's response, also when the storage fails: a replay is harmless. */
     recordQueueUpdate(update: QueueUpdate) {
       return runQueueUpdate(async () => {
         const queue = update(store.getState().queue);

@@ -40,7 +40,7 @@ test.each([
   [{ email: '<script>alert(1)</script>' }, 'email', t('auth.validation.emailInvalid')],
   [{ sharePhone: true }, 'phone', t('auth.validation.sharedPhoneRequired')],
   [{ shareEmail: true }, 'email', t('auth.validation.sharedEmailRequired')],
-])('the profile %j is refused at %s', (values, field, message) => {
+])('the profile %j is rejected at %s', (values, field, message) => {
   expect(parseProfile(values).error.issues[0]).toMatchObject({ path: [field], message });
 });
 
@@ -61,7 +61,7 @@ test.each([' 012345\n', '012 345', '012-345', '０１２３４５'])('the code %
   expect(fields.code.parse(input)).toBe('012345');
 });
 
-test.each(['', '12345', '1234567', '12345a'])('the code %j is refused', (input) => {
+test.each(['', '12345', '1234567', '12345a'])('the code %j is rejected', (input) => {
   expect(fields.code.safeParse(input).error.issues[0].message).toBe(
     t('auth.validation.codeInvalid'),
   );

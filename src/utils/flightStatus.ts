@@ -23,7 +23,7 @@ export function describeFlightStatus(
 ): { label: string; tone: Tone } {
   if (flight.isManual) return { label: t('flights.statuses.manual'), tone: 'neutral' };
 
-  // A flight that was not refreshed around its departure would otherwise stay "scheduled" for ever.
+  // A flight that was not refreshed around its departure would otherwise stay "scheduled" indefinitely.
   const isFinal = ['landed', 'cancelled', 'diverted'].includes(flight.status);
   const status = !isFinal && isPastFlight(flight, now) ? 'unknown' : flight.status;
 

@@ -102,7 +102,7 @@ describe('phone', () => {
     ['06 39 98 12 34', null],
     ['06 39 98', 'FR'],
     ['<script>0639981234</script>', 'FR'],
-  ])('%j in region %s is refused', (input, regionCode) => {
+  ])('%j in region %s is rejected', (input, regionCode) => {
     expect(parsePhone(input, regionCode)).toBeNull();
   });
 

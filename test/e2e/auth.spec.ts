@@ -19,7 +19,7 @@ test('an email typed with capitals and spaces signs in', async ({ page, phone, o
   await expect(page.getByText(t('dashboard.greeting', { name: 'Camille' }))).toBeVisible();
 });
 
-test('a wrong password is refused and the email is kept', async ({ page, phone, owner, t }) => {
+test('a wrong password is rejected and the email is kept', async ({ page, phone, owner, t }) => {
   await phone.openApp();
 
   await submitSignIn(page, t, { email: owner.email, password: 'incorrect password' });
@@ -55,7 +55,11 @@ test('a first Apple sign-in opens onboarding with the name', async ({ page, phon
   await expect(getField(page, t('auth.fields.name'))).toHaveValue('Alex Moreau');
 });
 
-test('the Apple button goes when the service lacks Apple sign-in', async ({ page, phone, t }) => {
+test('the Apple button is hidden when the service lacks Apple sign-in', async ({
+  page,
+  phone,
+  t,
+}) => {
   const appleButton = getButton(page, 'Apple');
   await phone.openApp();
   await expect(appleButton).toBeVisible();

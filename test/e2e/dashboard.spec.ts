@@ -26,7 +26,7 @@ test('a scan appears on the open Dashboard without a refresh or a push', async (
   await expect(page.getByText('Scanned just now')).toBeVisible();
 });
 
-test('the Dashboard renders from the cache while the server does not answer', async ({
+test('the Dashboard renders from the cache while the server does not respond', async ({
   page,
   phone,
   owner,

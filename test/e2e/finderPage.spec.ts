@@ -125,7 +125,7 @@ test('a denied location prompt is explained', async ({ owner, openFinderPage }) 
   await expect(page.getByText('Your browser did not allow it')).toBeVisible();
 });
 
-test('geolocation that never answers times out, and Send still works', async ({ page, owner }) => {
+test('geolocation that never responds times out, and Send still works', async ({ page, owner }) => {
   const { tagCode } = await owner.createTaggedItem();
   await page.clock.install();
   await page.addInitScript('navigator.geolocation.getCurrentPosition = () => {}');

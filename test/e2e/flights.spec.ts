@@ -31,7 +31,7 @@ async function enterManualLeg(page, phone) {
   await phone.chooseDateOrTime('18:59');
 }
 
-test('acceptance check 9: a flight added for today shows its airports and times, also offline with a stamp', async ({
+test('acceptance check 9: a flight added for today shows its airports and times, also offline with a timestamp', async ({
   page,
   phone,
   owner,
@@ -107,7 +107,7 @@ test('a date chosen just after midnight stays that date', async ({ page, phone, 
   await expect.poll(() => owner.listFlights()).toMatchObject([{ date: DATE }]);
 });
 
-test('the stamp of data from another day includes the date', async ({ page, phone, owner }) => {
+test('the timestamp of data from another day includes the date', async ({ page, phone, owner }) => {
   await owner.addFlight('AF1234', [], DATE);
   await page.clock.install({ time: MORNING });
   await phone.openApp(owner);
@@ -117,7 +117,7 @@ test('the stamp of data from another day includes the date', async ({ page, phon
   await expect(getFlightCard(page, 'AF 1234')).toContainText(/as of \d+ \w+ \d{4}, \d\d:\d\d/);
 });
 
-test('a flight entered by hand while offline is labelled and reaches the server later', async ({
+test('a flight entered manually while offline is labelled and reaches the server later', async ({
   page,
   phone,
   owner,

@@ -51,7 +51,7 @@ test('a loss report made offline says that finders cannot see it', async ({
   expect(await owner.listItems()).toMatchObject([{ status: 'lost' }]);
 });
 
-test('a loss report stays pending while the server does not answer', async ({
+test('a loss report stays pending while the server does not respond', async ({
   page,
   phone,
   owner,
@@ -79,7 +79,11 @@ test('a lost item is marked found, then returned to normal', async ({ page, phon
   await expect.poll(() => owner.listItems()).toMatchObject([{ status: 'normal' }]);
 });
 
-test('a note and a last known place are added after the report', async ({ page, phone, owner }) => {
+test('a note and a last known location are added after the report', async ({
+  page,
+  phone,
+  owner,
+}) => {
   const item = await owner.createTaggedItem({ isLost: true });
   await phone.openApp(owner);
   await openItem(page, item);

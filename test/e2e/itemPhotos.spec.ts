@@ -77,7 +77,7 @@ test('a removed photo is deleted from the server', async ({ page, phone, owner }
   await expect.poll(() => owner.listItems()).toMatchObject([{ photoId: null }]);
 });
 
-test('a file that is not an image is refused', async ({ page, phone, owner, t }) => {
+test('a file that is not an image is rejected', async ({ page, phone, owner, t }) => {
   await phone.openApp(owner);
   await startNewItem(page, t, 'Red suitcase');
 

@@ -25,7 +25,7 @@ async function openLinkTag(page: Page, phone: Phone, owner: Owner, settings?: De
   return item;
 }
 
-test('acceptance check 3: a tag of another account is refused', async ({
+test('acceptance check 3: a tag of another account is rejected', async ({
   page,
   phone,
   owner,
@@ -111,7 +111,7 @@ test('with NFC off, the screen says so and leads to the system switch', async ({
   expect((await phone.getState()).systemEvents).toEqual([{ type: 'openNfcSettings' }]);
 });
 
-test('a malformed code is refused and stays in the field', async ({ page, phone, owner, t }) => {
+test('a malformed code is rejected and stays in the field', async ({ page, phone, owner, t }) => {
   await openLinkTag(page, phone, owner);
 
   await typeTagCode(page, t, 'ABC-12');

@@ -143,7 +143,7 @@ test('a tap on a cluster zooms in until its pins separate', async ({ page, phone
   await expect(getMarkers(page).and(page.getByLabel(/^Blue suitcase, .*\d:\d/))).toHaveCount(2);
 });
 
-test('pins at one spot open as a list', async ({ page, phone, owner, t }) => {
+test('pins at one position open as a list', async ({ page, phone, owner, t }) => {
   await recordScan((await owner.createTaggedItem(BIKE)).tagCode, CDG_AIRPORT);
   await recordScan((await owner.createTaggedItem()).tagCode, CDG_AIRPORT);
   await phone.openApp(owner);

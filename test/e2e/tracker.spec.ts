@@ -14,7 +14,7 @@ test('a tracker is registered by its serial number', async ({ page, phone, owner
   await expect.poll(() => owner.getTrackerState()).toMatchObject({ tracker: { serial: SERIAL } });
 });
 
-test('a serial number over 40 characters is refused with the limit', async ({
+test('a serial number over 40 characters is rejected with the limit', async ({
   page,
   phone,
   owner,
@@ -126,7 +126,7 @@ test.describe('with the tracker on Suitcase', () => {
     });
   }
 
-  test('without Find My its buttons give way to an explanation', async ({ page, phone }) => {
+  test('without Find My its buttons are replaced by an explanation', async ({ page, phone }) => {
     await phone.updateSettings({ hasFindMy: false });
     await phone.restartApp();
     await openTab(page, 'Tracker');

@@ -11,7 +11,7 @@ export const failConnection = () => Promise.reject(new TypeError('Network reques
 export const neverRespond = () => new Promise(() => {});
 
 /**
- * Answers reads from `data` and accepts every write without applying it. The server's rules are
+ * Serves reads from `data` and accepts every write without applying it. The server's rules are
  * not modelled here: the tests in e2e/ run against the real one.
  */
 export function createStubServer(initialData = {}) {

@@ -21,7 +21,7 @@ defineScenario('sign-in', async ({ page, phone, createOwner, t, capture }) => {
 
   await submitSignIn(page, t, { email, password: 'incorrect password' });
   await expect(page.getByText(t('errors.invalid_credentials'))).toBeVisible();
-  await capture('sign-in-refused');
+  await capture('sign-in-rejected');
 
   await phone.updateSettings({ network: 'unresponsive' });
   await getExactButton(page, t('auth.signIn.submit')).click();

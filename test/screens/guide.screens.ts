@@ -1,4 +1,4 @@
-// The pictures of the user guide. guide/chapters.ts places each captured state in a chapter.
+// The screenshots of the user guide. guide/chapters.ts places each captured state in a chapter.
 import { randomUUID } from 'node:crypto';
 
 import {

@@ -34,23 +34,26 @@ defineScenario('settings', async ({ page, phone, createOwner, t, capture }) => {
   await capture('sign-out-pending');
 });
 
-defineScenario('settings with little set up', async ({ page, phone, createOwner, t, capture }) => {
-  const owner = await createOwner({
-    displayName: LONG_NAME,
-    phone: null,
-    email: 'camille.martin.de.la.tour.d.auvergne@bagages.example.com',
-  });
-  await phone.openApp(owner, { notificationPermission: 'denied' });
-  await openSettings(page, t);
-  await expect(page.getByText(t('settings.permission.title'))).toBeVisible();
-  await capture('permission-denied-long-names');
+defineScenario(
+  'settings with few options configured',
+  async ({ page, phone, createOwner, t, capture }) => {
+    const owner = await createOwner({
+      displayName: LONG_NAME,
+      phone: null,
+      email: 'camille.martin.de.la.tour.d.auvergne@bagages.example.com',
+    });
+    await phone.openApp(owner, { notificationPermission: 'denied' });
+    await openSettings(page, t);
+    await expect(page.getByText(t('settings.permission.title'))).toBeVisible();
+    await capture('permission-denied-long-names');
 
-  await overrideServiceInfo(page, { hasPush: false, hasMail: false });
-  await phone.restartApp();
-  await openSettings(page, t);
-  await page.getByText(t('settings.alerts.noMail')).scrollIntoViewIfNeeded();
-  await capture('no-push-or-mail');
-});
+    await overrideServiceInfo(page, { hasPush: false, hasMail: false });
+    await phone.restartApp();
+    await openSettings(page, t);
+    await page.getByText(t('settings.alerts.noMail')).scrollIntoViewIfNeeded();
+    await capture('no-push-or-mail');
+  },
+);
 
 defineScenario('contact details and preview', async ({ page, phone, createOwner, t, capture }) => {
   await phone.openApp(await createOwner());
@@ -93,7 +96,7 @@ defineScenario('change password', async ({ page, phone, createOwner, t, capture 
   await getField(page, t('auth.fields.newPassword')).fill('a new password');
   await getExactButton(page, t('common.save')).click();
   await expect(page.getByText(t('errors.wrong_password'))).toBeVisible();
-  await capture('password-refused');
+  await capture('password-rejected');
 
   await phone.updateSettings({ network: 'offline' });
   await expect(page.getByText(t('settings.connectionRequired'))).toBeVisible();

@@ -36,7 +36,7 @@ defineScenario('link a tag', async ({ page, phone, createOwner, t, capture }) =>
 
   await pressScanAgain();
   await phone.presentTag({ url: getTagUrl(claimedItem.tagCode) });
-  await captureHeading('link-claimed', t('tags.link.refused'));
+  await captureHeading('link-claimed', t('tags.link.rejected'));
 
   await pressScanAgain();
   await phone.presentTag({ url: getTagUrl(otherItem.tagCode) });

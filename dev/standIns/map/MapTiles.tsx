@@ -4,9 +4,9 @@ import { toScreenPoint, type Camera, type Point, type Viewport } from './camera'
 import { AIRFIELDS, MOTORWAYS, PLACES, RIVER, RUNWAYS, type Outline } from './landmarks';
 import { avenuesPath, parksPath, PATTERN_SIZE, streetsPath, toPath } from './streetPattern';
 
-const MINIMUM_LANDMARK_ZOOM = 8;
+const MIN_LANDMARK_ZOOM = 8;
 // Closer than this, the approximate outlines would cover the whole view.
-const MAXIMUM_LANDMARK_ZOOM = 13;
+const MAX_LANDMARK_ZOOM = 13;
 
 /** A curve through the midpoints of the segments. */
 function toSmoothPath(points: Point[]): string {
@@ -45,13 +45,13 @@ export function MapTiles({ camera, viewport }: { camera: Camera; viewport: Viewp
           <path className="map-avenue" d={avenuesPath} />
         </pattern>
         <rect width="100%" height="100%" fill={`url(#${patternId})`} />
-        {zoom > MINIMUM_LANDMARK_ZOOM && zoom < MAXIMUM_LANDMARK_ZOOM && (
+        {zoom > MIN_LANDMARK_ZOOM && zoom < MAX_LANDMARK_ZOOM && (
           <>
             <path className="map-airfield" d={AIRFIELDS.map(projectOutline).map(toPath).join('')} />
             <path className="map-runway" d={RUNWAYS.map(projectOutline).map(toPath).join('')} />
             <path
               className="map-river"
-              strokeWidth={(zoom - MINIMUM_LANDMARK_ZOOM) * 3.5}
+              strokeWidth={(zoom - MIN_LANDMARK_ZOOM) * 3.5}
               d={toSmoothPath(projectOutline(RIVER))}
             />
             <path className="map-motorway-edge" d={motorwaysPath} />

@@ -1,18 +1,32 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import type { MouseEvent, PointerEvent } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type MouseEvent,
+  type PointerEvent,
+} from 'react';
 import { View } from 'react-native';
 
 import type { MapViewProps } from '@/services/map/mapView';
 
 import { useDeviceStore } from '../../device/deviceStore';
-import { fitRegion, getViewport, getVisibleRegion, panCamera, zoomCamera } from './camera';
-import type { Camera } from './camera';
+import {
+  fitRegion,
+  getViewport,
+  getVisibleRegion,
+  panCamera,
+  zoomCamera,
+  type Camera,
+} from './camera';
 import { MapOverlays } from './MapOverlays';
 import { MapTiles } from './MapTiles';
+
 import './map.css';
 
 const CAMERA_IDLE_DELAY_MS = 120;
-const MAXIMUM_PRESS_DISTANCE_PX = 4;
+const MAX_PRESS_DISTANCE_PX = 4;
 
 /** An offline map: drag to pan, scroll or double-click to zoom. */
 export function MapViewStandIn({ ref, isInteractive = true, ...props }: MapViewProps) {
@@ -55,7 +69,7 @@ export function MapViewStandIn({ ref, isInteractive = true, ...props }: MapViewP
 
   function handleClick({ target }: MouseEvent) {
     const isMarkerPress = (target as Element).closest('.map-marker') !== null;
-    if (!isMarkerPress && dragDistance.current < MAXIMUM_PRESS_DISTANCE_PX) props.onPress?.();
+    if (!isMarkerPress && dragDistance.current < MAX_PRESS_DISTANCE_PX) props.onPress?.();
   }
 
   function zoomAtPointer({ currentTarget, clientX, clientY }: MouseEvent, factor: number) {

@@ -19,17 +19,17 @@ export interface Viewport {
 }
 
 const EARTH_CIRCUMFERENCE_M = 40_075_017;
-const MAXIMUM_LATITUDE = 85;
-const MINIMUM_WORLD_SIZE = 512;
-const MAXIMUM_WORLD_SIZE = 256 * 2 ** 20;
+const MAX_LATITUDE = 85;
+const MIN_WORLD_SIZE = 512;
+const MAX_WORLD_SIZE = 256 * 2 ** 20;
 
-const clamp = (value: number, minimum: number, maximum: number) =>
+const clampValue = (value: number, minimum: number, maximum: number) =>
   Math.min(maximum, Math.max(minimum, value));
-const clampWorldSize = (size: number) => clamp(size, MINIMUM_WORLD_SIZE, MAXIMUM_WORLD_SIZE);
+const clampWorldSize = (size: number) => clampValue(size, MIN_WORLD_SIZE, MAX_WORLD_SIZE);
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 function projectCoordinate({ latitude, longitude }: Coordinate): Point {
-  const radians = toRadians(clamp(latitude, -MAXIMUM_LATITUDE, MAXIMUM_LATITUDE));
+  const radians = toRadians(clampValue(latitude, -MAX_LATITUDE, MAX_LATITUDE));
   return { x: longitude / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 
@@ -83,8 +83,8 @@ export function getPixelsPerMetre(latitude: number, camera: Camera): number {
 }
 
 export function panCamera({ center, worldSize }: Camera, offset: Point): Camera {
-  const x = clamp(center.x - offset.x / worldSize, 0, 1);
-  const y = clamp(center.y - offset.y / worldSize, 0, 1);
+  const x = clampValue(center.x - offset.x / worldSize, 0, 1);
+  const y = clampValue(center.y - offset.y / worldSize, 0, 1);
   return { center: { x, y }, worldSize };
 }
 

@@ -8,8 +8,10 @@ const indexes = Array.from({ length: CELL_COUNT + 3 }, (_, index) => index - 1);
 
 /** A repeatable value from 0 to 1, with a period of CELL_COUNT in both directions. */
 function getNoise(column: number, row: number, seed: number): number {
-  const wrap = (index: number) => (index + CELL_COUNT) % CELL_COUNT;
-  return Math.abs((Math.sin(wrap(column) * 127.1 + wrap(row) * 311.7 + seed) * 43758.5453) % 1);
+  const wrapIndex = (index: number) => (index + CELL_COUNT) % CELL_COUNT;
+  return Math.abs(
+    (Math.sin(wrapIndex(column) * 127.1 + wrapIndex(row) * 311.7 + seed) * 43758.5453) % 1,
+  );
 }
 
 function getJunction(column: number, row: number, jitter: number): Point {

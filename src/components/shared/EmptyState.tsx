@@ -19,7 +19,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Centres a picture, an explanation and the next step in the available height. */
+/** Centres an illustration, an explanation and the next step in the available height. */
 export function EmptyState({
   icon,
   tone = 'primary',

@@ -26,7 +26,7 @@ export const PIN_HEIGHT = PIN_WIDTH * PIN_ASPECT_RATIO;
 interface ScanPinProps {
   item: Pick<Item, 'type' | 'colour'>;
   isSelected?: boolean;
-  /** Tells apart the pins of items of one type. */
+  /** Distinguishes the pins of items of one type. */
   name?: string;
   /** The number of scans, for a pin that stands for several. */
   countLabel?: string;
@@ -89,7 +89,7 @@ function getPinColor({ colour }: Pick<Item, 'colour'>): string {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', gap: spacing.xxs },
-  // Phones clip a marker to its bounds, so the padding makes room for the count.
+  // Phones clip a marker to its bounds, so the padding reserves space for the count.
   pinWithCount: { paddingHorizontal: spacing.xxl },
   illustration: {
     position: 'absolute',

@@ -11,7 +11,7 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-/** The page background below the status bar, for a screen that brings its own list or map. */
+/** The page background below the status bar, for a screen that has its own list or map. */
 export function ScreenFrame({ header, children }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -53,7 +53,7 @@ export function Screen({ header, footer, refreshControl, contentStyle, children 
   return (
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
-        // Leaves room for the footer and for the error text below the focused field.
+        // Leaves space for the footer and for the error text below the focused field.
         bottomOffset={footerHeight + 2 * spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -33,7 +33,7 @@ export function SyncNotices({ operationKey }: SyncNoticesProps) {
 
 function OfflineNotice() {
   const { t } = useTranslation();
-  const { formatStamp } = useDateFormatter();
+  const { formatTimestamp } = useDateFormatter();
   const { isOffline, syncError, loadError, lastSyncAt, pendingCount } = useSyncStatus();
   // With nothing cached, the screen's error state already names the cause.
   if (loadError || !(isOffline || syncError)) return null;
@@ -48,7 +48,9 @@ function OfflineNotice() {
       icon={CloudOff}
       title={titleParts.filter(Boolean).join(' · ')}
       message={
-        lastSyncAt ? t('sync.lastSync', { stamp: formatStamp(lastSyncAt) }) : t('sync.neverSynced')
+        lastSyncAt
+          ? t('sync.lastSync', { timestamp: formatTimestamp(lastSyncAt) })
+          : t('sync.neverSynced')
       }
     />
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,7 +34,7 @@ export function Field({
       {children}
       {error && (
         <View role="alert" aria-live="polite" style={styles.error}>
-          <Icon icon={CircleAlert} size={16} color="dangerText" />
+          <Icon icon={CircleAlert} size={iconSizes.m} color="dangerText" />
           <Text variant="small" color="dangerText" style={styles.errorText}>
             {error}
           </Text>

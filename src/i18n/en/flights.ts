@@ -10,7 +10,7 @@ export const flights = {
   landsIn: 'Lands in',
   dayOffset: '{{offset}}d',
   scheduledTime: 'scheduled for {{time}}',
-  asOf: 'Status as of {{stamp}}',
+  asOf: 'Status as of {{timestamp}}',
   noLiveStatus: 'No live status',
   linkItems: 'Link items',
   moreItems_one: '+{{count}} more',

@@ -27,7 +27,7 @@ export const items = {
     scanOrType: 'Scan it or type its code',
     linked: 'Linked. Tap to replace it',
     linksOnSave: 'Will be linked when you save',
-    refused: 'Not linked. Tap to try another',
+    rejected: 'Not linked. Tap to try another',
     savedWithoutTag: 'Your item is saved without it.',
     tryAnother: 'Try another tag',
     skip: 'Skip the tag',

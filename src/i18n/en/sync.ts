@@ -3,7 +3,7 @@ export const sync = {
   unavailable: 'Revoir is unavailable',
   pendingCount_one: '{{count}} change pending',
   pendingCount_other: '{{count}} changes pending',
-  lastSync: 'Last synced: {{stamp}}',
+  lastSync: 'Last synced: {{timestamp}}',
   neverSynced: 'Not synced yet',
   storageFailure:
     'Your phone couldn’t store or read some of Revoir’s data. Check your latest changes, and free up space if it’s low.',

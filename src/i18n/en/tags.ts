@@ -9,7 +9,7 @@ export const tags = {
     ready: 'Ready to scan',
     linking: 'Linking the tag',
     linkingHint: 'Checking {{tagCode}} with Revoir.',
-    refused: 'Tag not linked',
+    rejected: 'Tag not linked',
     scanAgain: 'Scan again',
     typeCode: 'Type the code instead',
     typeCodeHint: 'It is engraved on the tag',

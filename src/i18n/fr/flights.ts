@@ -13,7 +13,7 @@ export const flights: Translation<typeof english> = {
   landsIn: 'Arrivée dans',
   dayOffset: '{{offset}}j',
   scheduledTime: 'prévu à {{time}}',
-  asOf: 'Actualisé : {{stamp}}',
+  asOf: 'Actualisé : {{timestamp}}',
   noLiveStatus: 'Pas de suivi en direct',
   linkItems: 'Associer des objets',
   moreItems_one: '+{{count}} autre',

@@ -31,7 +31,7 @@ export const items: Translation<typeof english> = {
     scanOrType: 'Scannez-la ou saisissez son code',
     linked: 'Associée. Touchez pour la remplacer',
     linksOnSave: 'Sera associée à l’enregistrement',
-    refused: 'Non associée. Touchez pour en changer',
+    rejected: 'Non associée. Touchez pour en changer',
     savedWithoutTag: 'Votre objet est enregistré sans elle.',
     tryAnother: 'En changer',
     skip: 'Continuer sans',

@@ -6,7 +6,7 @@ export const sync: Translation<typeof english> = {
   unavailable: 'Revoir est indisponible',
   pendingCount_one: '{{count}} modification en attente',
   pendingCount_other: '{{count}} modifications en attente',
-  lastSync: 'Dernière synchronisation : {{stamp}}',
+  lastSync: 'Dernière synchronisation : {{timestamp}}',
   neverSynced: 'Pas encore synchronisé',
   storageFailure:
     'Votre téléphone n’a pas pu enregistrer ou lire certaines données de Revoir. Vérifiez vos dernières modifications et libérez de l’espace si nécessaire.',

@@ -12,7 +12,7 @@ export const tags: Translation<typeof english> = {
     ready: 'Prêt à scanner',
     linking: 'Association en cours',
     linkingHint: 'Revoir vérifie le code {{tagCode}}.',
-    refused: 'Étiquette non associée',
+    rejected: 'Étiquette non associée',
     scanAgain: 'Scanner à nouveau',
     typeCode: 'Saisir le code',
     typeCodeHint: 'Il est gravé sur l’étiquette',

@@ -17,7 +17,7 @@ import { useActions } from '@/store';
 
 import { createDescriptionSchema } from './claimSchemas';
 
-/** Brand and contents belong to the item, so they need no claim and outlast one. */
+/** Brand and contents belong to the item, so they exist independently of a claim. */
 export function ClaimDescriptionScreen({ route }: RootScreenProps<'ClaimDescription'>) {
   return (
     <ItemGate itemId={route.params.itemId}>{(item) => <DescriptionForm item={item} />}</ItemGate>

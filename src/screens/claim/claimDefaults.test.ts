@@ -25,7 +25,7 @@ test('the arrival date is the one at the arrival airport', () => {
   expect(suggestClaim(item, [flight], NOW).arrivalDate).toBe('2027-01-12');
 });
 
-test('a flight from an earlier trip gives way to the local date of the loss', () => {
+test('a flight from an earlier trip is ignored in favour of the local date of the loss', () => {
   const flights = [buildLinkedFlight('last year', '2026-08-01T08:00:00Z')];
 
   expect(suggestClaim(item, flights, NOW)).toEqual({ flightId: null, arrivalDate: '2027-01-12' });

@@ -14,13 +14,13 @@ test.each([
   ['fileReference', 'X'.repeat(31)],
   ['arrivalDate', '2027-01-16'],
   ['reportedOn', '2027-01-09'],
-])('%s refuses %s', (field, value) => {
+])('%s rejects %s', (field, value) => {
   const { error } = schema.safeParse({ ...VALUES, [field]: value });
 
   expect(error.issues.map(({ path }) => path)).toEqual([[field]]);
 });
 
-test('contents over 500 characters are refused', () => {
+test('contents over 500 characters are rejected', () => {
   const { error } = createDescriptionSchema(t).safeParse({ brand: '', contents: 'x'.repeat(501) });
 
   expect(error.issues.map(({ path }) => path)).toEqual([['contents']]);

@@ -7,7 +7,7 @@ import { subscribeToForeground } from '@/utils/foreground';
 
 import { buildClaimReminders } from './claimReminders';
 
-/** Keeps the phone's reminders in step with all open claims. Mount it once. */
+/** Keeps the phone's reminders in sync with all open claims. Mount it once. */
 export function useClaimReminders(): void {
   const { t } = useTranslation();
   const { reminders, crashReporter } = useAdapters();

@@ -83,7 +83,7 @@ export function Composer({ scan, draft, onChange }: ComposerProps) {
           variant="caption"
           color={isTooLong ? 'dangerText' : 'mutedText'}
           align="center"
-          // With large text and the keyboard open, the hint must leave room for the messages.
+          // With large text and the keyboard open, the hint must leave space for the messages.
           maxFontSizeMultiplier={1.3}
         >
           {getHint()}

@@ -13,14 +13,14 @@ import type { LocatedScan } from '@/utils/scanLocation';
 export function LocationCard({ scan, item }: { scan: LocatedScan; item: Item }) {
   const { t } = useTranslation();
   const { openScan } = useOpenScan();
-  const { formatStamp } = useDateFormatter();
+  const { formatTimestamp } = useDateFormatter();
   const showPin = () => openScan(scan);
   return (
     <Card style={styles.card}>
       <ScanMiniMap item={item} latestScan={scan} onPress={showPin} />
       <Row
         title={t('scans.locationShared')}
-        subtitle={`${formatStamp(scan.locatedAt)} · ${formatAccuracy(t, scan.accuracyM)}`}
+        subtitle={`${formatTimestamp(scan.locatedAt)} · ${formatAccuracy(t, scan.accuracyM)}`}
         onPress={showPin}
       />
     </Card>

@@ -16,7 +16,7 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, canRetry }: MessageBubbleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatStamp } = useDateFormatter();
+  const { formatTimestamp } = useDateFormatter();
   const { sender, preset, text, at, queueEntry } = message;
   const isOwn = sender === 'owner';
   const state = getDeliveryState(message);
@@ -62,7 +62,7 @@ export function MessageBubble({ message, canRetry }: MessageBubbleProps) {
           color={state === 'pending' ? 'warningText' : 'mutedText'}
           style={styles.status}
         >
-          {formatStamp(at)}
+          {formatTimestamp(at)}
           {state !== 'received' && ` · ${t(`conversation.delivery.${state}`)}`}
         </Text>
       )}

@@ -62,7 +62,7 @@ export function Thread({ scan, item, messages, children }: ThreadProps) {
       {!messageAfterLocation && locationCard}
       {scan.lastMessageAt && messages.every(({ queueEntry }) => queueEntry) && <MissingMessages />}
       {!scan.lastMessageAt && messages.length === 0 && !scan.isClosed && (
-        <View style={styles.invitation}>
+        <View style={styles.emptyState}>
           <Text variant="cardTitle" align="center">
             {t('conversation.empty.title')}
           </Text>
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   scanEvent: { flexDirection: 'row', justifyContent: 'center', gap: spacing.s },
   scanEventText: { flexShrink: 1 },
-  invitation: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.xl },
+  emptyState: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.xl },
 });

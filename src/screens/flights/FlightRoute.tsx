@@ -43,7 +43,7 @@ export function FlightRoute({ flight, isCompact }: FlightRouteProps) {
           </Text>
         </View>
       )}
-      <View style={[styles.times, !isCompact && styles.spaciousTimes]}>
+      <View style={[styles.times, !isCompact && styles.timesWithMargin]}>
         <EndpointTime
           {...timeProps}
           scheduled={flight.depScheduled}
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   line: { flex: 1, height: 2, borderRadius: radii.pill },
   plane: { marginHorizontal: spacing.xs, transform: [{ rotate: '45deg' }] },
   times: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.l },
-  spaciousTimes: { marginTop: spacing.s },
+  timesWithMargin: { marginTop: spacing.s },
   endpoint: {
     flex: 1,
     flexDirection: 'row',

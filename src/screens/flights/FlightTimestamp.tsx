@@ -16,7 +16,7 @@ import { isRefreshable } from '@/utils/flightSchedule';
 /** How old the flight's data is. It is highlighted when a refresh is due and has not happened. */
 export function FlightTimestamp({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
-  const { now, formatStamp } = useDateFormatter();
+  const { now, formatTimestamp } = useDateFormatter();
   const isOffline = useIsOffline();
   const hasMissedRefresh =
     now.getTime() - Date.parse(flight.fetchedAt) > 2 * FLIGHT_REFRESH_INTERVAL_MS;
@@ -25,12 +25,12 @@ export function FlightTimestamp({ flight }: { flight: Flight }) {
   const statusIcon = isStale ? CloudOff : RefreshCw;
 
   return (
-    <View style={styles.stamp}>
+    <View style={styles.row}>
       <Icon icon={flight.isManual ? PenLine : statusIcon} size={iconSizes.s} color={color} />
       <Text variant="small" color={color} style={styles.text}>
         {flight.isManual
           ? t('flights.noLiveStatus')
-          : t('flights.asOf', { stamp: formatStamp(flight.fetchedAt) })}
+          : t('flights.asOf', { timestamp: formatTimestamp(flight.fetchedAt) })}
       </Text>
       <SyncBadge operationKey={`flights/${flight.id}`} />
     </View>
@@ -38,6 +38,6 @@ export function FlightTimestamp({ flight }: { flight: Flight }) {
 }
 
 const styles = StyleSheet.create({
-  stamp: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   text: { flex: 1 },
 });

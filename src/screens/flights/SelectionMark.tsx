@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { createThemedStyles, iconSizes, radii } from '@/theme';
 
-/** The picture of a checkbox or radio button. The row around it has the role and the state. */
+/** The appearance of a checkbox or radio button. The row around it has the role and the state. */
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   const styles = useStyles();
   return (

@@ -9,7 +9,7 @@ import type { Item } from '@/api/types';
 import { Button, IconButton, Text } from '@/components/ui';
 import { createThemedStyles, shadows, sizes, spacing } from '@/theme';
 
-/** In a narrower window the labelled button would cover the item's picture. */
+/** In a narrower window the labelled button would cover the item's image. */
 const MIN_WIDTH_FOR_EDIT_LABEL = 375;
 
 /** Buttons that float over the hero, and become a titled bar once it has scrolled away. */
@@ -20,7 +20,7 @@ export function ItemDetailHeader({ item, isCollapsed }: { item: Item; isCollapse
   const insets = useSafeAreaInsets();
   const variant = isCollapsed ? 'plain' : 'floating';
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForLabel = !isCollapsed && width / fontScale >= MIN_WIDTH_FOR_EDIT_LABEL;
+  const hasWidthForLabel = !isCollapsed && width / fontScale >= MIN_WIDTH_FOR_EDIT_LABEL;
   const editAction = {
     icon: Pencil,
     label: t('common.edit'),
@@ -41,7 +41,7 @@ export function ItemDetailHeader({ item, isCollapsed }: { item: Item; isCollapse
             {item.name}
           </Text>
         )}
-        {hasRoomForLabel ? (
+        {hasWidthForLabel ? (
           <Button {...editAction} variant="neutral" shape="pill" style={styles.editButton} />
         ) : (
           <IconButton {...editAction} variant={variant} />

@@ -100,7 +100,7 @@ function ItemForm(props: RootScreenProps<'ItemForm'>) {
       <TagField
         linkedTagCode={item?.idTagCode}
         tagChoice={tagChoice}
-        isRefused={tagError !== undefined}
+        isRejected={tagError !== undefined}
         onPress={form.openTagScreen}
         onClear={form.clearTagChoice}
       />

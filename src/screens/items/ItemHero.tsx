@@ -12,7 +12,7 @@ import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { getItemColor, getItemTileColor, spacing, useTheme } from '@/theme';
 import { countCharacters } from '@/utils/countCharacters';
 
-const MAX_PICTURE_SIZE = 156;
+const MAX_IMAGE_SIZE = 156;
 const RINGS_SCALE = 1.95;
 /** A longer name takes several lines, so it is set smaller. */
 const MAX_LARGE_NAME_LENGTH = 20;
@@ -25,9 +25,9 @@ export function ItemHero({ item }: { item: Item }) {
   const { height } = useWindowDimensions();
   const { name, colour, receiptNumber, status, lostAt } = item;
 
-  const pictureSize = Math.min(MAX_PICTURE_SIZE, Math.round(height * 0.2));
-  const pictureTop = insets.top + spacing.s;
-  const ringsSize = pictureSize * RINGS_SCALE;
+  const imageSize = Math.min(MAX_IMAGE_SIZE, Math.round(height * 0.2));
+  const imageTop = insets.top + spacing.s;
+  const ringsSize = imageSize * RINGS_SCALE;
   // These two have a tile that contrasts with the page, which would hide the status bar's text.
   const backdropColour = colour === 'black' || colour === 'white' ? 'grey' : colour;
   const facts = [
@@ -41,14 +41,14 @@ export function ItemHero({ item }: { item: Item }) {
     <View
       style={[
         styles.hero,
-        { paddingTop: pictureTop, backgroundColor: getItemTileColor(backdropColour, isDark) },
+        { paddingTop: imageTop, backgroundColor: getItemTileColor(backdropColour, isDark) },
       ]}
     >
-      <View style={[styles.rings, { top: pictureTop - (ringsSize - pictureSize) / 2 }]}>
+      <View style={[styles.rings, { top: imageTop - (ringsSize - imageSize) / 2 }]}>
         <Rings size={ringsSize} tintColor={getItemColor(backdropColour)} />
       </View>
       <Gradient colors={[colors.page, colors.page]} startOpacity={0} />
-      <ItemTile item={item} size={pictureSize} isRound />
+      <ItemTile item={item} size={imageSize} isRound />
       <View style={styles.texts}>
         <Text
           role="heading"

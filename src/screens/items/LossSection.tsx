@@ -8,7 +8,7 @@ import type { Item } from '@/api/types';
 import { IconTile, Row, RowGroup, Section } from '@/components/ui';
 import { sizes } from '@/theme';
 
-/** The details of a loss report, and the airline claim, which outlasts the `lost` status. */
+/** The details of a loss report, and the airline claim, which can stay open after the `lost` status ends. */
 export function LossSection({ item }: { item: Item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -12,13 +12,19 @@ import type { TagChoice } from '@/utils/tagChoice';
 interface TagFieldProps {
   linkedTagCode: string | null | undefined;
   tagChoice: TagChoice | undefined;
-  isRefused: boolean;
+  isRejected: boolean;
   onPress: () => void;
   onClear: () => void;
 }
 
 /** The item's current tag, or the one that replaces it when the form is saved. */
-export function TagField({ linkedTagCode, tagChoice, isRefused, onPress, onClear }: TagFieldProps) {
+export function TagField({
+  linkedTagCode,
+  tagChoice,
+  isRejected,
+  onPress,
+  onClear,
+}: TagFieldProps) {
   const { t } = useTranslation();
 
   function describeTag() {
@@ -27,7 +33,8 @@ export function TagField({ linkedTagCode, tagChoice, isRefused, onPress, onClear
       return { title, hint: 'ownTagNext', icon: QrCode, tone: 'purple' } as const;
     }
     const title = tagChoice?.tagCode ?? linkedTagCode ?? t('tags.link.title');
-    if (isRefused) return { title, hint: 'refused', icon: TriangleAlert, tone: 'danger' } as const;
+    if (isRejected)
+      return { title, hint: 'rejected', icon: TriangleAlert, tone: 'danger' } as const;
     if (tagChoice) return { title, hint: 'linksOnSave', icon: Nfc, tone: 'primary' } as const;
     if (linkedTagCode) return { title, hint: 'linked', icon: Nfc, tone: 'success' } as const;
     return { title, hint: 'scanOrType', icon: Nfc, tone: 'info' } as const;

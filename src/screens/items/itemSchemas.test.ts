@@ -15,7 +15,7 @@ const parseLossDetails = (values) =>
   createLossDetailsSchema(t).safeParse({ lastKnownLocation: '', lostNote: '', ...values });
 const getMessages = (result) => result.error?.issues.map(({ message }) => message);
 
-test('a name of spaces is refused', () => {
+test('a name of spaces is rejected', () => {
   expect(getMessages(parseItem({ name: '   ' }))).toEqual(['Give this item a name.']);
 });
 
@@ -35,7 +35,7 @@ test.each([
 });
 
 test.each(['A12', '1'.repeat(21), '<script>alert(1)</script>'])(
-  'the receipt number %j is refused',
+  'the receipt number %j is rejected',
   (receiptNumber) => {
     expect(getMessages(parseItem({ receiptNumber }))).toEqual(['Use 4 to 20 letters and digits.']);
   },

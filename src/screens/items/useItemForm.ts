@@ -28,9 +28,9 @@ export function useItemForm({ route, navigation }: RootScreenProps<'ItemForm'>) 
   const runAction = useRunAction();
   const getErrorMessage = useErrorMessage();
   const tagChoice = route.params?.tagChoice;
-  // Set once a new item is stored, so that saving again after a refused tag makes no duplicate.
+  // Set once a new item is stored, so that saving again after a rejected tag makes no duplicate.
   const [createdItemId, setCreatedItemId] = useState<string>();
-  const [refusal, setRefusal] = useState<{ tag: IdentifiedTag; message: string }>();
+  const [rejection, setRejection] = useState<{ tag: IdentifiedTag; message: string }>();
   const item = useItem(route.params?.itemId ?? createdItemId);
   const { offerForeignUrlFix } = useTagPrompts(item?.id);
 
@@ -39,7 +39,7 @@ export function useItemForm({ route, navigation }: RootScreenProps<'ItemForm'>) 
     defaultValues: getItemFormValues(item),
   });
   const { isDirty, dirtyFields, isSubmitting } = formState;
-  const tagError = refusal?.tag === tagChoice ? refusal?.message : undefined;
+  const tagError = rejection?.tag === tagChoice ? rejection?.message : undefined;
   const hasUnsavedTag = tagChoice !== undefined && !tagError && !isSubmitting;
   const disablePrompt = useUnsavedChangesPrompt(isDirty || hasUnsavedTag);
 
@@ -72,9 +72,9 @@ export function useItemForm({ route, navigation }: RootScreenProps<'ItemForm'>) 
     } catch (error) {
       const message = getErrorMessage(error);
       playOutcomeHaptic('error');
-      // The user closed the form while the server was answering.
+      // The user closed the form while the server was responding.
       if (!navigation.isFocused()) showToast('error', message);
-      return setRefusal({ tag: tagChoice, message });
+      return setRejection({ tag: tagChoice, message });
     }
     showItem(itemId, await offerForeignUrlFix(itemId, tagChoice));
   }

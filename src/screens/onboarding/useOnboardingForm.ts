@@ -32,14 +32,20 @@ export function useOnboardingForm() {
 
   async function submitProfile(profile: Profile) {
     const needsPermission = hasPush && account.notificationsEnabled && permission !== 'granted';
-    const answer = needsPermission ? await requestPermission() : (permission ?? 'undetermined');
-    const isReachable = isOwnerReachable({ ...account, ...profile }, answer, serviceInfo);
+    const currentPermission = needsPermission
+      ? await requestPermission()
+      : (permission ?? 'undetermined');
+    const isReachable = isOwnerReachable(
+      { ...account, ...profile },
+      currentPermission,
+      serviceInfo,
+    );
     const choice = isReachable ? 'continue' : await showUnreachableWarning();
 
     if (choice === 'shareContact') shareContact(profile);
     if (choice === 'turnOnAlerts') {
       await updateAccount({ notificationsEnabled: true });
-      if (answer === 'denied') await systemLinks.openAppSettings();
+      if (currentPermission === 'denied') await systemLinks.openAppSettings();
     }
     if (choice === 'continue') {
       await updateAccount({ ...profile, onboardingCompleted: true });

@@ -18,7 +18,7 @@ import { useActions, useIsOffline } from '@/store';
 import { sizes, useTheme } from '@/theme';
 import { playOutcomeHaptic } from '@/utils/haptics';
 
-const PICTURE_HEIGHT_SHARE = 0.15;
+const IMAGE_HEIGHT_SHARE = 0.15;
 
 const MEDIA = [
   { medium: 'label', icon: QrCode, tone: 'purple' },
@@ -31,7 +31,7 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
   const { itemId } = route.params;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_SHARE);
+  const imageSize = Math.round(useWindowDimensions().height * IMAGE_HEIGHT_SHARE);
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { issueTagCode, linkTag } = useActions();
@@ -67,8 +67,8 @@ export function MakeTagScreen({ route, navigation }: RootScreenProps<'MakeTag'>)
         <Screen header={<StackHeader title={t('tags.make.title')} isModal />}>
           <EmptyState
             illustration={
-              <Rings size={pictureSize * 2}>
-                <ItemTile item={item} size={pictureSize} isRound />
+              <Rings size={imageSize * 2}>
+                <ItemTile item={item} size={imageSize} isRound />
               </Rings>
             }
             title={t('tags.make.heading')}

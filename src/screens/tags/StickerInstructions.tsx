@@ -12,16 +12,16 @@ import { ItemPill } from './ItemPill';
 const ICON_TILE_SIZE = 88;
 const RINGS_SIZE = 208;
 const STEPS = ['prepare', 'hold', 'wait'] as const;
-/** Below this window height the picture would push the steps off the screen. */
-const MIN_HEIGHT_FOR_PICTURE = 740;
+/** Below this window height the image would push the steps off the screen. */
+const MIN_HEIGHT_FOR_IMAGE = 740;
 
 export function StickerInstructions({ item, tag }: { item: Item; tag: IssuedTagCode }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
     <>
-      <View style={styles.picture}>
-        {height >= MIN_HEIGHT_FOR_PICTURE && (
+      <View style={styles.image}>
+        {height >= MIN_HEIGHT_FOR_IMAGE && (
           <Rings size={RINGS_SIZE}>
             <IconTile icon={Nfc} tone="primary" size={ICON_TILE_SIZE} isRound />
           </Rings>
@@ -43,5 +43,5 @@ export function StickerInstructions({ item, tag }: { item: Item; tag: IssuedTagC
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  image: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
 });

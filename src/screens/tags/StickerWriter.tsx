@@ -58,7 +58,7 @@ export function StickerWriter({ item, tag, shouldOverwrite }: StickerWriterProps
       );
     case 'written':
       return <WrittenSticker item={item} tag={tag} />;
-    case 'refused':
+    case 'rejected':
       return (
         <Screen
           header={header}
@@ -68,7 +68,7 @@ export function StickerWriter({ item, tag, shouldOverwrite }: StickerWriterProps
         >
           <NfcStatus
             state="failed"
-            title={t('tags.link.refused')}
+            title={t('tags.link.rejected')}
             message={getErrorMessage(state.error)}
           />
         </Screen>

@@ -13,7 +13,7 @@ import { TagScanner } from './TagScanner';
 
 interface TagEntryProps {
   item: ItemSummary;
-  /** Rejects with the server's refusal. */
+  /** Rejects with the server's rejection. */
   onSubmit: (tag: IdentifiedTag) => Promise<void>;
   onMakeTag: () => void;
 }

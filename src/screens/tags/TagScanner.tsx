@@ -34,10 +34,10 @@ export function TagScanner({ item, onSubmit, children }: TagScannerProps) {
           title: t('tags.link.linking'),
           message: t('tags.link.linkingHint', { tagCode: state.tagCode }),
         };
-      case 'refused':
+      case 'rejected':
         return {
           state: 'failed',
-          title: t('tags.link.refused'),
+          title: t('tags.link.rejected'),
           message: getErrorMessage(state.error),
         };
       case 'failed':
@@ -50,7 +50,7 @@ export function TagScanner({ item, onSubmit, children }: TagScannerProps) {
       <NfcStatus {...describeState()}>
         <ItemPill item={item} />
       </NfcStatus>
-      {(state.step === 'failed' || state.step === 'refused') && (
+      {(state.step === 'failed' || state.step === 'rejected') && (
         <NfcRetryButtons
           failure={state.step === 'failed' ? state.failure : null}
           label={t('tags.link.scanAgain')}

@@ -28,8 +28,8 @@ const STYLES = `
   .columns > svg { flex: none; width: 40mm; height: 40mm; }
   .brand { display: flex; align-items: center; gap: 1mm; font-size: 11pt; font-weight: 800; }
   .brand svg { width: 6mm; height: 6mm; }
-  .invitation { margin: 1.5mm 0; font-size: 7pt; line-height: 1.2; }
-  .invitation b { display: block; font-size: 9.5pt; }
+  .prompt { margin: 1.5mm 0; font-size: 7pt; line-height: 1.2; }
+  .prompt b { display: block; font-size: 9.5pt; }
   .card .code { font-size: 11pt; }
   .card .address { margin-top: 1.5mm; font-size: 9pt; text-align: center; }
   .stickers { display: flex; gap: 6mm; margin-top: 16mm; }
@@ -39,7 +39,7 @@ const STYLES = `
 `;
 
 /** The title and message that ask a finder to scan, in each label language. */
-function getFinderInvitations(t: TFunction) {
+function getFinderPrompts(t: TFunction) {
   return LABEL_LANGUAGES.map((lng) => ({
     title: t('tags.label.finderTitle', { lng }),
     message: t('tags.label.finderMessage', { lng }),
@@ -57,13 +57,13 @@ export function buildLabelSheetHtml(t: TFunction, tag: IssuedTagCode, itemName: 
   // The full address does not fit on a small label. The site's home page accepts the code.
   const host = `<p class="address">${escapeHtml(new URL(tag.url).host)}</p>`;
   const steps = LABEL_STEPS.map((step) => `<li>${escapeHtml(t(`tags.label.steps.${step}`))}</li>`);
-  const invitations = getFinderInvitations(t);
-  const fullInvitations = invitations.map(
+  const prompts = getFinderPrompts(t);
+  const fullPrompts = prompts.map(
     ({ title, message }) =>
-      `<p class="invitation"><b>${escapeHtml(title)}</b>${escapeHtml(message)}</p>`,
+      `<p class="prompt"><b>${escapeHtml(title)}</b>${escapeHtml(message)}</p>`,
   );
-  const shortInvitation = escapeHtml(invitations.map(({ title }) => title).join(' · '));
-  const sticker = `<div class="label sticker"><b>${shortInvitation}</b>${qrCode}${code}${host}</div>`;
+  const shortPrompt = escapeHtml(prompts.map(({ title }) => title).join(' · '));
+  const sticker = `<div class="label sticker"><b>${shortPrompt}</b>${qrCode}${code}${host}</div>`;
 
   return `<!doctype html>
     <meta charset="utf-8">
@@ -76,7 +76,7 @@ export function buildLabelSheetHtml(t: TFunction, tag: IssuedTagCode, itemName: 
         ${qrCode}
         <div>
           <p class="brand">${illustrationSources.logo}Revoir</p>
-          ${fullInvitations.join('')}
+          ${fullPrompts.join('')}
           ${code}
         </div>
       </div>

@@ -13,7 +13,7 @@ import { useNfcService } from './useNfcService';
 type WriterState =
   | { step: 'preparing' | 'writing' | 'linking' | 'written' }
   | { step: 'failed'; failure: NfcFailure }
-  | { step: 'refused'; error: unknown };
+  | { step: 'rejected'; error: unknown };
 
 /** Writes `tag` to a sticker, and links its code only after the sticker has been read back. */
 export function useStickerWriter(item: Item, { tagCode, url }: IssuedTagCode) {
@@ -51,7 +51,7 @@ export function useStickerWriter(item: Item, { tagCode, url }: IssuedTagCode) {
       if (item.idTagCode !== tagCode) await linkTag(item.id, tagCode);
       setState({ step: 'written' });
     } catch (error) {
-      setState({ step: 'refused', error });
+      setState({ step: 'rejected', error });
     }
   }
 

@@ -15,7 +15,7 @@ type ReaderState =
   | { step: 'reading' }
   | { step: 'submitting'; tagCode: string }
   | { step: 'failed'; failure: NfcFailure }
-  | { step: 'refused'; error: unknown };
+  | { step: 'rejected'; error: unknown };
 
 /** Keeps an NFC session open while the step is `reading`, and submits the tag that it reads. */
 export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
@@ -31,7 +31,7 @@ export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
   const handleResult = useEffectEvent(async (result: NfcReadResult) => {
     const tag = result.outcome === 'read' ? identifyTag(result, publicUrl) : null;
     if (!tag) {
-      // A tag was touched, and the prompt promised a vibration.
+      // A tag was touched, and the prompt text announces a vibration.
       if (result.outcome === 'read' || result.outcome === 'noUrl') playOutcomeHaptic('error');
       setState({ step: 'failed', failure: result.outcome === 'read' ? 'noCode' : result.outcome });
       return;
@@ -44,7 +44,7 @@ export function useTagReader(submitTag: (tag: IdentifiedTag) => Promise<void>) {
       setState({ step: 'failed', failure: 'cancelled' });
     } catch (error) {
       playOutcomeHaptic('error');
-      setState({ step: 'refused', error });
+      setState({ step: 'rejected', error });
     }
   });
 

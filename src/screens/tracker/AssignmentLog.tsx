@@ -15,13 +15,13 @@ export function AssignmentLog({ assignments }: { assignments: TrackerAssignment[
   const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
 
   function describePeriod({ from, to }: TrackerAssignment): string {
-    const formatMoment = (instant: string) =>
+    const formatInstant = (instant: string) =>
       t('common.dates.dayAndTime', { day: formatDate(instant), time: formatTime(instant) });
-    if (!to) return t('tracker.log.openPeriod', { start: formatMoment(from) });
+    if (!to) return t('tracker.log.openPeriod', { start: formatInstant(from) });
     const endsOnSameDay = formatDate(from) === formatDate(to);
     return t('tracker.log.closedPeriod', {
-      start: formatMoment(from),
-      end: endsOnSameDay ? formatTime(to) : formatMoment(to),
+      start: formatInstant(from),
+      end: endsOnSameDay ? formatTime(to) : formatInstant(to),
     });
   }
 

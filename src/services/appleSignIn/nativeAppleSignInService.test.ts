@@ -16,7 +16,7 @@ jest.mock('expo-crypto', () => ({
     require('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
 
-function authorize(overrides = {}) {
+function requestMockCredential(overrides = {}) {
   const fullName = { givenName: null, familyName: null };
   signInAsync.mockResolvedValue({
     identityToken: 'jwt',
@@ -28,26 +28,30 @@ function authorize(overrides = {}) {
 }
 
 test('sends Apple the hash of the nonce that it returns', async () => {
-  const { credential } = await authorize();
+  const { credential } = await requestMockCredential();
   const expectedNonce = createHash('sha256').update(credential.nonce).digest('hex');
   expect(signInAsync.mock.lastCall[0].nonce).toBe(expectedNonce);
 });
 
 test('uses a new nonce for each attempt', async () => {
-  expect((await authorize()).credential.nonce).not.toBe((await authorize()).credential.nonce);
+  expect((await requestMockCredential()).credential.nonce).not.toBe(
+    (await requestMockCredential()).credential.nonce,
+  );
 });
 
 test('returns the name from a first authorisation', async () => {
-  const { credential } = await authorize({ fullName: { givenName: 'Ana', familyName: 'Silva' } });
+  const { credential } = await requestMockCredential({
+    fullName: { givenName: 'Ana', familyName: 'Silva' },
+  });
   expect(credential.displayName).toBe('Ana Silva');
 });
 
 test('returns no name from a later authorisation', async () => {
-  expect((await authorize()).credential.displayName).toBeUndefined();
+  expect((await requestMockCredential()).credential.displayName).toBeUndefined();
 });
 
 test('fails without an identity token', async () => {
-  expect(await authorize({ identityToken: null })).toEqual({ outcome: 'failed' });
+  expect(await requestMockCredential({ identityToken: null })).toEqual({ outcome: 'failed' });
 });
 
 test.each([

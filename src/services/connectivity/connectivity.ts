@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../subscription';
 export interface Connectivity {
   /**
    * Reports the current state, then every change. Being connected to a network does not mean that
-   * the server answers.
+   * the server responds.
    */
   onChange(handler: (isConnected: boolean) => void): Unsubscribe;
 }

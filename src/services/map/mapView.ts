@@ -13,7 +13,7 @@ export interface MapRegion extends Coordinate {
 }
 
 export interface MapMarker {
-  /** Phones draw `pin` once into a bitmap, so the id must change when the pin's look does. */
+  /** Phones draw `pin` once into a bitmap, so the id must change when the pin's appearance does. */
   id: string;
   coordinate: Coordinate;
   /** Purely visual: the map handles presses and accessibility. At least 44 by 44 points. */
@@ -52,12 +52,12 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   accuracyCircle?: AccuracyCircle;
   colorScheme: 'light' | 'dark';
-  /** False gives a static picture that ignores touches and is hidden from screen readers. */
+  /** False gives a static image that ignores touches and is hidden from screen readers. */
   isInteractive?: boolean;
   /** The edges that overlays cover. */
   padding?: MapPadding;
   style?: StyleProp<ViewStyle>;
-  /** Called with the visible region whenever the camera comes to rest. */
+  /** Called with the visible region whenever the camera becomes idle. */
   onRegionChange?: (region: MapRegion) => void;
   /** Called for a press that hits no marker. */
   onPress?: () => void;

@@ -101,7 +101,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(await nfc.writeUrl(writeOptions)).toEqual({ outcome });
   });
 
-  test('refuses to overwrite another URL by default', async () => {
+  test('does not overwrite another URL by default', async () => {
     const { nfc, presentTag } = loadNfcService(platform);
     presentTag(OTHER_URL);
     expect(await nfc.writeUrl(writeOptions)).toEqual({ outcome: 'notBlank', url: OTHER_URL });

@@ -2,7 +2,7 @@ import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-mana
 
 import type { NfcAvailability, NfcSessionFailure } from './nfcService';
 
-/** iOS ends a session after 60 seconds; Android would wait for ever. */
+/** iOS ends a session after 60 seconds; Android would wait indefinitely. */
 export const NFC_TIMEOUT_MS = 60_000;
 
 // Android's reader mode keeps the system from opening the tag's URL in a browser.

@@ -51,7 +51,7 @@ test("deletes the picker's copy of the original", async () => {
   expect(original.exists).toBe(false);
 });
 
-test('refuses a file that cannot be decoded', async () => {
+test('rejects a file that cannot be decoded', async () => {
   chooseFromLibrary(null);
   expect(await picker.pickPhoto('library')).toEqual({ outcome: 'notAnImage' });
 });

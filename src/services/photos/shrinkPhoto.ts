@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { PhotoPickResult } from './photoPicker';
 
-const MAXIMUM_EDGE_PX = 1600;
+const MAX_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 /** Re-encodes the image at `uri` as a JPEG, which also drops its EXIF data. */
@@ -12,7 +12,7 @@ export async function shrinkPhoto(uri: string): Promise<PhotoPickResult> {
     .catch(() => null);
   if (!original) return { outcome: 'notAnImage' };
 
-  const scale = Math.min(1, MAXIMUM_EDGE_PX / Math.max(original.width, original.height));
+  const scale = Math.min(1, MAX_EDGE_PX / Math.max(original.width, original.height));
   const resized = await ImageManipulator.manipulate(uri)
     .resize({ width: Math.max(1, Math.round(original.width * scale)) })
     .renderAsync();

@@ -7,7 +7,7 @@ import { subscribeToNotificationTaps } from '../push/notificationTaps';
 import type { Reminder, ReminderScheduler } from './reminderScheduler';
 
 /** iOS keeps at most this many pending notifications for an app. */
-const MAXIMUM_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 
 const reminderDataSchema = z.object({ kind: z.literal('reminder'), itemId: z.string() });
 
@@ -31,7 +31,7 @@ function replaceAll(reminders: readonly Reminder[]): Promise<void> {
     const upcomingReminders = reminders
       .filter(({ at }) => at.getTime() > Date.now())
       .sort((first, second) => first.at.getTime() - second.at.getTime())
-      .slice(0, MAXIMUM_REMINDER_COUNT);
+      .slice(0, MAX_REMINDER_COUNT);
     await Promise.all(upcomingReminders.map(scheduleReminder));
   });
 }

@@ -31,7 +31,7 @@ export function createItemActions({ api, store, queue, photoCache, createId }: A
 
     deleteItem: (itemId: string) => queue.enqueue({ type: 'deleteItem', payload: { itemId } }),
 
-    /** Online, it waits for the server and throws its refusal, such as `tag_claimed`. */
+    /** Online, it waits for the server and throws its rejection, such as `tag_claimed`. */
     linkTag: (itemId: string, tagCode: string) =>
       queue.submit({ type: 'linkTag', payload: { itemId, tagCode } }),
 

@@ -15,7 +15,7 @@ export const useSessionStatus = () => useAppState((state) => state.status);
 export const useSignOutReason = () => useAppState((state) => state.signOutReason);
 export const usePreferences = () => useAppState((state) => state.preferences);
 
-/** Null until the server has answered once on this device. */
+/** Null until the server has responded once on this device. */
 export const useServiceInfo = () => useAppState((state) => state.serviceInfo);
 
 const subscribeToNothing = () => () => {};

@@ -12,7 +12,7 @@ export function useSyncStatus() {
     return {
       isOffline: isOffline(state),
       lastSyncAt,
-      /** Nothing is cached yet, and the first fetch is under way. */
+      /** Nothing is cached yet, and the first fetch is in flight. */
       isFirstLoad: lastSyncAt === null && syncError === null,
       /** Nothing is cached yet, and the first fetch failed. */
       loadError: lastSyncAt === null ? syncError : null,
@@ -33,7 +33,7 @@ export function useIsPending(key: string): boolean {
   );
 }
 
-/** The operations that the server refused, optionally only those that change `key`. */
+/** The operations that the server rejected, optionally only those that change `key`. */
 export function useRejectedOperations(key?: string) {
   return useUserState(({ queue }) =>
     queue.filter(isRejected).filter(({ operation }) => !key || affectsKey(operation, key)),

@@ -6,7 +6,7 @@ import { defineOperation, getFieldKeys } from './operationDefinition';
 export const accountOperations = {
   updateAccount: defineOperation<{ patch: AccountPatch }>({
     getTargetKeys: ({ patch }) => getFieldKeys('account', patch),
-    // A share toggle must not overtake the change of the contact that it reveals.
+    // A share toggle must not be sent before the change of the contact that it reveals.
     getRelatedKeys: () => ['account'],
     apply: (data, { patch }) => ({ ...data, account: { ...data.account, ...patch } }),
     send: ({ api }, { patch }) => accountApi.updateAccount(api, patch),

@@ -28,7 +28,7 @@ export interface OperationDefinition<Payload> {
   send(context: SendContext, payload: Payload): Promise<unknown>;
   /** The collections that it can change. They are fetched again after it is sent. */
   collections: Collection[];
-  /** A rejected creation stays visible and holds back the operations on what it creates. */
+  /** A rejected creation stays visible and blocks the operations on what it creates. */
   isCreation?: boolean;
   /** Uploads go one at a time, so that they do not all time out on a slow connection. */
   isUpload?: boolean;

@@ -61,7 +61,7 @@ export function affectsKey(operation: Operation, key: string): boolean {
   return getKeys(operation).some((operationKey) => coversKey(key, operationKey));
 }
 
-/** Editing an item that the server refused to create tries the creation again with the edit. */
+/** Editing an item whose creation the server rejected retries the creation with the edit. */
 function amendRejectedCreation(entry: QueueEntry, edit: Operation): QueueEntry {
   const { operation } = entry;
   if (isPending(entry) || operation.type !== 'createItem' || edit.type !== 'updateItem')

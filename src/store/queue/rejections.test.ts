@@ -16,7 +16,7 @@ describe('a tag link submitted online', () => {
     expect(await app.actions.linkTag('suitcase', 'AAA-7K2Q')).toBe('saved');
   });
 
-  test('throws the refusal and leaves nothing queued', async () => {
+  test('throws the rejection and leaves nothing queued', async () => {
     app.server.override('/tag$', () => respondWithError(409, 'tag_claimed'));
 
     await expect(app.actions.linkTag('suitcase', 'AAA-7K2Q')).rejects.toMatchObject({
@@ -36,7 +36,7 @@ describe('a tag link submitted online', () => {
   });
 });
 
-describe('a queued tag link that the server refuses', () => {
+describe('a queued tag link that the server rejects', () => {
   beforeEach(async () => {
     stopRejecting = app.server.override('/tag$', () => respondWithError(409, 'tag_claimed'));
     app.device.setConnected(false);
@@ -84,7 +84,7 @@ describe('a queued tag link that the server refuses', () => {
   });
 });
 
-describe('an item that the server refuses to create', () => {
+describe('an item whose creation the server rejects', () => {
   let itemId;
 
   beforeEach(async () => {
@@ -100,11 +100,11 @@ describe('an item that the server refuses to create', () => {
     expect(app.state.view.items[1]).toMatchObject({ name: 'Camera', status: 'lost' });
   });
 
-  test('holds back the writes that depend on it', () => {
+  test('blocks the writes that depend on it', () => {
     expect(app.server.listWriteRoutes()).toEqual(['POST /items']);
   });
 
-  test('takes those writes with it when it is discarded', async () => {
+  test('is discarded together with the writes that depend on it', async () => {
     await app.actions.discardOperation(app.state.queue[0].id);
 
     expect(app.state.queue).toEqual([]);
@@ -127,7 +127,7 @@ describe('an item that the server refuses to create', () => {
   });
 });
 
-test('a refused reply is kept when another reply is sent', async () => {
+test('a rejected reply is kept when another reply is sent', async () => {
   stopRejecting = app.server.override('POST /scans', () =>
     respondWithError(409, 'conversation_closed'),
   );

@@ -50,7 +50,7 @@ describe('without a connection', () => {
 });
 
 describe('retries', () => {
-  test('a loss report that gets no answer times out and stays pending', async () => {
+  test('a loss report that gets no response times out and stays pending', async () => {
     app.server.override('.', neverRespond);
 
     await app.actions.setItemStatus('suitcase', 'lost');

@@ -18,7 +18,7 @@ export function createWriteQueue(store: UserStore, createId: () => string) {
     return store.commitQueueUpdate((queue) => discardEntry(queue, entryId));
   }
 
-  function waitForAnswer(entryId: string) {
+  function waitForOutcome(entryId: string) {
     return new Promise<void>((resolve) => {
       const timer = setTimeout(stopWaiting, OUTCOME_TIMEOUT_MS);
       const unsubscribe = store.subscribe(checkState);
@@ -44,13 +44,13 @@ export function createWriteQueue(store: UserStore, createId: () => string) {
     },
 
     /**
-     * Enqueues `operation` and, when online, waits for the server's answer. A rejection is thrown
+     * Enqueues `operation` and, when online, waits for the server's response. A rejection is thrown
      * and leaves the queue, because the calling form shows it.
      */
     async submit(operation: Operation): Promise<WriteOutcome> {
       const entry = createEntry(operation);
       await store.commitQueueUpdate((queue) => appendEntry(queue, entry));
-      await waitForAnswer(entry.id);
+      await waitForOutcome(entry.id);
 
       const remaining = findEntry(store.getState(), entry.id);
       if (!remaining) return 'saved';

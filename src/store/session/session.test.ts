@@ -80,7 +80,7 @@ describe('after reading the queue failed at launch', () => {
     await advanceClock();
   });
 
-  test('a write is refused while the queue stays unreadable', async () => {
+  test('a write is rejected while the queue stays unreadable', async () => {
     await expect(app.actions.setItemStatus('suitcase', 'lost')).rejects.toMatchObject({
       code: 'storage_failed',
     });

@@ -10,7 +10,7 @@ import { createUserSession, type UserSession } from './userSession';
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
-/** Moves the app between signed in and signed out, and decides what each move erases. */
+/** Moves the app between signed in and signed out, and decides what each transition erases. */
 export function createSessionManager(store: AppStateStore, environment: StoreEnvironment) {
   const { crashReporter } = environment;
   const tokens = createSessionTokens(environment);

@@ -22,13 +22,13 @@ interface UserSessionOptions {
   token: string;
   storage: UserStorage;
   storedState: StoredUserState;
-  /** The server answered 401. */
+  /** The server responded 401. */
   onSessionError(error: AppError): void;
 }
 
 export type UserSession = ReturnType<typeof createUserSession>;
 
-/** Connects the parts that serve one signed-in user. It starts once and stops for good. */
+/** Connects the parts that serve one signed-in user. It starts once and cannot restart. */
 export function createUserSession({
   environment,
   token,

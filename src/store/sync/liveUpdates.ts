@@ -4,8 +4,8 @@ import { getBackoffDelayMs } from '../backoff';
 import type { LiveSocket, StoreEnvironment } from '../environment';
 import type { Collection } from '../userData';
 
-/** The server pings every 25 seconds. A connection that dies silently sends no close event. */
-const SILENCE_TIMEOUT_MS = 60_000;
+/** The server pings every 25 seconds. A half-open connection sends no close event. */
+const IDLE_TIMEOUT_MS = 60_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 const eventSchema = z.discriminatedUnion('type', [
@@ -40,14 +40,14 @@ export function createLiveUpdates(
     socket.onmessage = ({ data }) => handleMessage(String(data));
     socket.onclose = ({ code }) => {
       reconnectLater();
-      // The close code does not say why the session ended. The answer to a request does.
+      // The close code does not say why the session ended. The response to a request does.
       if (code === UNAUTHORIZED_CLOSE_CODE) handlers.onChange(['account']);
     };
-    restartTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+    restartTimer(reconnectLater, IDLE_TIMEOUT_MS);
   }
 
   function handleMessage(json: string) {
-    restartTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+    restartTimer(reconnectLater, IDLE_TIMEOUT_MS);
     const event = eventSchema.safeParse(JSON.parse(json)).data;
     if (event?.type === 'ready') {
       failureCount = 0;

@@ -67,7 +67,7 @@ describe('fetching', () => {
     expect(isOffline(app.state)).toBe(true);
   });
 
-  test('the offline state ends by itself when the server answers again', async () => {
+  test('the offline state ends automatically when the server responds again', async () => {
     const restore = app.server.override('.', failConnection);
     await app.actions.refresh();
     await advanceClock();

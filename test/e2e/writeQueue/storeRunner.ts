@@ -45,7 +45,7 @@ export async function startStoreRunner(owner: Owner) {
     getActions: () => store.getState().userSession.actions,
     getState: () => store.getState().userSession.store.getState(),
 
-    /** The server still commits the requests in flight, and their responses reach nobody. */
+    /** The server still commits the requests in flight, and their responses are discarded. */
     async stop() {
       await store.stop();
       await Promise.allSettled(openRequests);

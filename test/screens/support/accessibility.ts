@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-const MINIMUM_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE = 44;
 
 /** Runs in the page. axe checks the controls' names; this checks their roles and sizes. */
 function findControlDefects(minimumSize: number): string[] {
@@ -46,6 +46,6 @@ export async function findAccessibilityDefects(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
     );
-  const controlDefects = await page.evaluate(findControlDefects, MINIMUM_TARGET_SIZE);
+  const controlDefects = await page.evaluate(findControlDefects, MIN_TARGET_SIZE);
   return [...axeDefects, ...controlDefects];
 }

@@ -20,7 +20,7 @@ const VARIANTS = [
 type Variant = (typeof VARIANTS)[number];
 
 const SETTLE_DELAY_MS = 400;
-const MAXIMUM_ANIMATION_FRAME_COUNT = 120;
+const MAX_ANIMATION_FRAME_COUNT = 120;
 
 /** Waits for fonts, and for layout and transitions to stop changing the document. */
 async function waitUntilSettled(page: Page): Promise<void> {
@@ -35,7 +35,7 @@ async function waitUntilSettled(page: Page): Promise<void> {
       stableFrameCount += 1;
     }
     observer.disconnect();
-  }, MAXIMUM_ANIMATION_FRAME_COUNT);
+  }, MAX_ANIMATION_FRAME_COUNT);
 }
 
 async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<void> {
@@ -54,7 +54,7 @@ interface ScenarioContext extends Omit<Fixtures, 'owner'>, TestOptions {
 }
 
 /**
- * Steps that reach one or more screen states. `npm run screenshots` saves pictures of the captured
+ * Steps that reach one or more screen states. `npm run screenshots` saves screenshots of the captured
  * states under screenshots/<file name>/, and `npm test` audits their accessibility.
  */
 export function defineScenario(

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Icon, IconTile, Row, RowGroup, Text } from '@/components/ui';
-import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '@/theme';
 
 export interface DialogOption {
   label: string;
@@ -60,7 +60,7 @@ export function DialogSheet({ content, onClose }: DialogSheetProps) {
           )}
         </View>
         {layout === 'rows' ? (
-          <RowGroup leadingSize={options[0]?.icon ? 32 : 0}>
+          <RowGroup leadingSize={options[0]?.icon ? sizes.smallTile : 0}>
             {options.map((option, index) => (
               <OptionRow key={index} option={option} onPress={() => onClose(index)} />
             ))}

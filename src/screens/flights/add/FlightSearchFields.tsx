@@ -18,7 +18,7 @@ const SUGGESTED_DAY_OFFSETS = [-1, 0, 1];
 
 interface FlightSearchFieldsProps {
   control: Control<FlightSearch>;
-  /** Shows the hint and the suggested days, which give way to the flight's details. */
+  /** Shows the hint and the suggested days, which are replaced by the flight's details. */
   showsGuidance: boolean;
   returnKeyType: 'next' | 'search';
   onChange: () => void;

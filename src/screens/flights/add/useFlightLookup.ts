@@ -36,7 +36,7 @@ export function useFlightLookup() {
     if (activeSearch.current === search) setLookup(result);
   }
 
-  /** Also drops the answer to a lookup that is under way. */
+  /** Also discards the response to a lookup in flight. */
   function clearLookup() {
     activeSearch.current = null;
     setLookup({ status: 'idle' });

@@ -13,7 +13,7 @@ export function useSaveFlight() {
   const flights = useFlights();
 
   return function saveFlight(flight: Omit<NewFlight, 'id'>): Promise<boolean> {
-    // A flight from the source is worth adding beside one that the user entered.
+    // A manual flight does not count as a duplicate of one from the flight source.
     const candidates = flights.filter(({ isManual }) => flight.isManual || !isManual);
     const existing = findSameFlight(candidates, { ...flight, ...flight.leg });
     if (!existing) return runAction(createFlight(flight), t('flights.form.added'));

@@ -12,7 +12,7 @@ interface MapControlsProps {
   onShowAll: () => void;
 }
 
-/** They keep to the end corner, because Google's logo must stay visible in the other. */
+/** They stay in the end corner, because Google's logo must stay visible in the other. */
 export function MapControls({ pinCount, onShowList, onShowAll }: MapControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -10,7 +10,7 @@ interface MapNoticesProps {
   children: ReactNode;
 }
 
-/** Joins the notices into one raised panel, since their fill alone is lost against the map. */
+/** Joins the notices into one raised panel, since their fill alone lacks contrast with the map. */
 export function MapNotices({ height, onHeightChange, children }: MapNoticesProps) {
   const styles = useStyles();
   return (

@@ -60,7 +60,7 @@ function SheetHandle() {
   const styles = useStyles();
   return (
     <View style={styles.handle}>
-      <View style={styles.grabber} />
+      <View style={styles.dragIndicator} />
     </View>
   );
 }
@@ -74,5 +74,10 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grabber: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.strongBorder },
+  dragIndicator: {
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.strongBorder,
+  },
 }));

@@ -84,7 +84,7 @@ export function PinDetails({ scan, item }: { scan: LocatedScan; item: Item }) {
   );
 }
 
-/** The first message usually describes the place, so it stays beside the latest one. */
+/** The first message usually describes the location, so it stays beside the latest one. */
 function FinderMessages({ scan, lineCount }: { scan: Scan; lineCount: number }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -89,7 +89,7 @@ export function ScanMap({ scans, selectedScanId, onSelect, notices }: ScanMapPro
           accuracyCircle={selectedScan && getAccuracyCircle(selectedScan)}
           colorScheme={isDark ? 'dark' : 'light'}
           padding={{
-            // A pin stands above its coordinate.
+            // A pin is drawn above its coordinate.
             top: FILTER_BAR_HEIGHT + PIN_HEIGHT + (selectedScan ? 0 : noticesHeight),
             bottom: selectedScan ? sheetHeight : 0,
             left: SIDE_PADDING,

@@ -38,7 +38,7 @@ test('a cluster splits in its expansion region', () => {
   expect(index.findMarkers(index.getExpansionRegion(cluster))).toEqual(scans);
 });
 
-describe('scans at one spot', () => {
+describe('scans at one position', () => {
   const index = createScanIndex(buildScans(Array(12).fill([48.86, 2.35])), MAP_WIDTH);
   const [cluster] = index.findMarkers(PARIS);
 

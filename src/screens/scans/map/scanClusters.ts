@@ -59,7 +59,7 @@ export function createScanIndex(scans: LocatedScan[], mapWidth: number) {
     });
   }
 
-  /** The region in which `cluster` splits, or null when its scans are all at one spot. */
+  /** The region in which `cluster` splits, or null when its scans are all at one position. */
   function getExpansionRegion({ clusterId, coordinate }: ScanCluster): MapRegion | null {
     const zoom = index.getClusterExpansionZoom(clusterId);
     if (zoom > MAX_ZOOM) return null;

@@ -12,7 +12,7 @@ interface PreviewButtonProps {
   variant: keyof typeof LABEL_COLORS;
 }
 
-/** The picture of a finder page button. It is not a control. */
+/** The appearance of a finder page button. It is not a control. */
 export function PreviewButton({ label, icon, variant }: PreviewButtonProps) {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
