@@ -2,11 +2,11 @@
 
 mod batch;
 
-use std::hash::{BuildHasher, RandomState};
+use std::sync::Arc;
 use std::time::Duration;
 
 use sqlx::PgPool;
-use tokio::sync::{mpsc, oneshot};
+use tokio::sync::{Semaphore, mpsc, oneshot};
 use tokio::time::Instant;
 
 pub use batch::RecordedScan;
@@ -16,16 +16,15 @@ use super::visitor::Browser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::tags::TagCode;
 
-/// While one writer waits for its commit, another can use the database.
-const WRITER_COUNT: usize = 2;
+/// While one batch waits for its commit, others use the database. A higher count shrinks batches.
+const MAX_CONCURRENT_BATCH_COUNT: usize = 4;
 const MAX_BATCH_SIZE: usize = 64;
 const QUEUE_CAPACITY: usize = 1024;
 const LOCK_RETRY_DELAY: Duration = Duration::from_millis(20);
 const RECORDING_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct ScanRecorder {
-    queues: Vec<mpsc::Sender<QueuedLoad>>,
-    hasher: RandomState,
+    queue: mpsc::Sender<QueuedLoad>,
 }
 
 struct QueuedLoad {
@@ -35,17 +34,11 @@ struct QueuedLoad {
 }
 
 impl ScanRecorder {
-    /// The writer tasks end when the recorder is dropped.
+    /// The recorder's task ends when the recorder is dropped.
     pub fn start(pool: &PgPool) -> Self {
-        let spawn_writer = |_| {
-            let (sender, receiver) = mpsc::channel(QUEUE_CAPACITY);
-            tokio::spawn(run_writer(pool.clone(), sender.downgrade(), receiver));
-            sender
-        };
-        Self {
-            queues: (0..WRITER_COUNT).map(spawn_writer).collect(),
-            hasher: RandomState::new(),
-        }
+        let (queue, receiver) = mpsc::channel(QUEUE_CAPACITY);
+        tokio::spawn(dispatch_batches(pool.clone(), queue.downgrade(), receiver));
+        Self { queue }
     }
 
     /// Returns after the commit, or `None` for a tag on no item. A queued load is recorded even if
@@ -55,12 +48,10 @@ impl ScanRecorder {
         code: TagCode,
         browser: Browser,
     ) -> ApiResult<Option<RecordedScan>> {
-        // One writer handles all loads of a tag, so writers never compete for an item's lock.
-        let queue = &self.queues[self.hasher.hash_one(&code) as usize % WRITER_COUNT];
         let deadline = Instant::now() + RECORDING_TIMEOUT;
         let (reply, response) = oneshot::channel();
         let recording = async {
-            queue
+            self.queue
                 .send(QueuedLoad {
                     load: Load { code, browser },
                     deadline,
@@ -85,33 +76,44 @@ impl ScanRecorder {
 }
 
 /// Takes whatever is waiting, with no timer: a single load on an idle server commits at once.
-async fn run_writer(
+async fn dispatch_batches(
     pool: PgPool,
     queue: mpsc::WeakSender<QueuedLoad>,
     mut receiver: mpsc::Receiver<QueuedLoad>,
 ) {
-    let mut batch = Vec::new();
-    while receiver.recv_many(&mut batch, MAX_BATCH_SIZE).await > 0 {
-        let loads: Vec<_> = batch.iter().map(|queued| &queued.load).collect();
-        let recording = record_with_isolated_failures(&pool, &loads);
-        // A connection whose peer has disappeared would otherwise block this writer indefinitely.
-        let Ok(outcomes) = tokio::time::timeout(RECORDING_TIMEOUT, recording).await else {
-            batch.clear();
-            continue;
-        };
-        for (queued, outcome) in batch.drain(..).zip(outcomes) {
-            let result = match outcome {
-                Ok(LoadOutcome::Recorded(scan)) => Ok(Some(scan)),
-                Ok(LoadOutcome::UnknownTag) => Ok(None),
-                Ok(LoadOutcome::ItemLocked) => {
-                    tokio::spawn(requeue_load(queue.clone(), queued));
-                    continue;
-                }
-                Err(error) => Err(error),
-            };
-            // Sending fails when the finder has disconnected.
-            queued.reply.send(result).ok();
+    let permits = Arc::new(Semaphore::new(MAX_CONCURRENT_BATCH_COUNT));
+    while let Ok(permit) = permits.clone().acquire_owned().await {
+        let mut batch = Vec::new();
+        if receiver.recv_many(&mut batch, MAX_BATCH_SIZE).await == 0 {
+            return;
         }
+        let recording = record_batch(pool.clone(), queue.clone(), batch);
+        tokio::spawn(async move {
+            recording.await;
+            drop(permit);
+        });
+    }
+}
+
+async fn record_batch(pool: PgPool, queue: mpsc::WeakSender<QueuedLoad>, batch: Vec<QueuedLoad>) {
+    let loads: Vec<_> = batch.iter().map(|queued| &queued.load).collect();
+    let recording = record_with_isolated_failures(&pool, &loads);
+    // A connection whose peer has disappeared would otherwise hold its permit indefinitely.
+    let Ok(outcomes) = tokio::time::timeout(RECORDING_TIMEOUT, recording).await else {
+        return;
+    };
+    for (queued, outcome) in batch.into_iter().zip(outcomes) {
+        let result = match outcome {
+            Ok(LoadOutcome::Recorded(scan)) => Ok(Some(scan)),
+            Ok(LoadOutcome::UnknownTag) => Ok(None),
+            Ok(LoadOutcome::ItemLocked) => {
+                tokio::spawn(requeue_load(queue.clone(), queued));
+                continue;
+            }
+            Err(error) => Err(error),
+        };
+        // Sending fails when the finder has disconnected.
+        queued.reply.send(result).ok();
     }
 }
 
@@ -138,7 +140,7 @@ async fn record_with_isolated_failures(
     }
 }
 
-/// Waits outside the writer and without a connection, so that a locked item delays no other tag.
+/// Waits outside any batch and without a connection, so that a locked item delays no other tag.
 async fn requeue_load(queue: mpsc::WeakSender<QueuedLoad>, queued: QueuedLoad) {
     tokio::time::sleep(LOCK_RETRY_DELAY).await;
     if Instant::now() < queued.deadline

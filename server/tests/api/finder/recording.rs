@@ -11,7 +11,6 @@ async fn lock_item(server: &TestServer, item: &TaggedItem) -> Transaction<'stati
     transaction
 }
 
-/// Enough items that each writer serves at least one, whichever way tags are distributed.
 async fn create_other_items(server: &TestServer) -> Vec<TaggedItem> {
     join_all((0..8).map(|_| TaggedItem::create(server))).await
 }
