@@ -19,9 +19,10 @@ pub async fn delete_account(
 ) -> ApiResult<StatusCode> {
     let user_id = session.user_id;
     let mut transaction = state.pool.begin().await?;
-    // The lock blocks new items, whose photos would otherwise be missed.
+    // The lock blocks new items, whose photos would otherwise be missed. FOR UPDATE would also block
+    // the foreign key check of an item change in progress, and deadlock with it below.
     let apple_refresh_token = sqlx::query_scalar!(
-        "SELECT apple_refresh_token FROM users WHERE id = $1 FOR UPDATE",
+        "SELECT apple_refresh_token FROM users WHERE id = $1 FOR NO KEY UPDATE",
         user_id
     )
     .fetch_optional(&mut *transaction)

@@ -143,3 +143,32 @@ async fn another_account_can_claim_the_tag() {
         .expect_status(200);
     assert_eq!(item["idTagCode"], json!(TAG_CODE));
 }
+
+#[tokio::test]
+async fn deletion_does_not_deadlock_with_an_item_change_in_progress() {
+    let server = TestServer::start().await;
+    let owner = server.sign_up().await;
+    owner.create_item().await;
+    // A transaction's second update of a row checks its foreign key, which locks the user's row.
+    let update_item = || sqlx::query("UPDATE items SET updated_at = now()");
+    let mut transaction = server.pool.begin().await.unwrap();
+    update_item().execute(&mut *transaction).await.unwrap();
+    let finish_change = async {
+        wait_until("the deletion waits for the item", async || {
+            sqlx::query(
+                "SELECT FROM pg_stat_activity
+                 WHERE datname = current_database() AND wait_event = 'transactionid'",
+            )
+            .fetch_optional(&server.pool)
+            .await
+            .unwrap()
+        })
+        .await;
+        update_item().execute(&mut *transaction).await.unwrap();
+        transaction.commit().await.unwrap();
+    };
+
+    let (response, ()) = tokio::join!(owner.delete("/account"), finish_change);
+
+    response.expect_status(204);
+}
