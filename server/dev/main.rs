@@ -13,6 +13,11 @@ use std::sync::Arc;
 
 use axum::routing::get;
 use axum::{Json, Router};
+use database::prepare_database;
+use fake_apple::FakeApple;
+use fake_flight_source::FakeFlightSource;
+use fake_mailer::FakeMailer;
+use fake_push_gateway::FakePushGateway;
 use revoir_server::adapters::Adapters;
 use revoir_server::config::{Config, Environment};
 use revoir_server::notifications::{Push, PushUrgency};
@@ -21,12 +26,6 @@ use revoir_server::server::Server;
 use revoir_server::telemetry;
 use serde_json::{Value, json};
 use tower_http::cors::CorsLayer;
-
-use database::prepare_database;
-use fake_apple::FakeApple;
-use fake_flight_source::FakeFlightSource;
-use fake_mailer::FakeMailer;
-use fake_push_gateway::FakePushGateway;
 
 const DEFAULT_VARIABLES: [(&str, &str); 4] = [
     (

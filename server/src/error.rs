@@ -130,7 +130,7 @@ impl ApiError {
         }
     }
 
-    /// The value of `Retry-After`, rounded up so that a punctual retry is accepted.
+    /// The value of `Retry-After`, rounded up so that the window has ended by then.
     pub fn get_retry_seconds(&self) -> Option<u64> {
         self.retry_after.map(|delay| delay.as_secs() + 1)
     }

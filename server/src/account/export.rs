@@ -18,9 +18,9 @@ use crate::error::{ApiResult, ErrorBody};
 use crate::flights::{Flight, list_flights};
 use crate::items::{Item, list_items};
 use crate::messages::{Message, list_messages};
-use crate::scans::{Scan, ScanCursor, ScanFilter, find_scans};
+use crate::scans::{Scan, ScanCursor, ScanFilter, list_scans};
 use crate::state::AppState;
-use crate::tracker::{TrackerState, get_tracker_state};
+use crate::tracker::{TrackerState, load_tracker_state};
 
 const FORMAT_VERSION: u32 = 1;
 const SCAN_PAGE_SIZE: i64 = 200;
@@ -67,7 +67,7 @@ pub async fn export_account(
         exported_at: Utc::now(),
         user: load_user(&pool, user_id).await?,
         items: list_items(&pool, user_id).await?,
-        tracker: get_tracker_state(&pool, user_id).await?,
+        tracker: load_tracker_state(&pool, user_id).await?,
         flights: list_flights(&pool, user_id).await?,
         scans: Vec::new(),
     };
@@ -98,7 +98,7 @@ async fn render_scan_page(
         limit: Some(SCAN_PAGE_SIZE),
         ..ScanFilter::default()
     };
-    let scans = find_scans(&pool, owner_id, filter).await?;
+    let scans = list_scans(&pool, owner_id, filter).await?;
     let Some(next_cursor) = scans.last().map(|scan| ScanCursor {
         scanned_at: scan.at,
         id: scan.id,

@@ -9,13 +9,13 @@ mod profile;
 mod push_token;
 mod user;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use deletion::revoke_apple_token;
 pub use email_address::EmailAddress;
 pub use lock::lock_account;
 pub use push_token::PushPlatform;
 pub use user::{Language, MAX_DISPLAY_NAME_LENGTH, User, load_user};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

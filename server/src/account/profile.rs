@@ -68,14 +68,14 @@ pub async fn update_account(
     let mut transaction = state.pool.begin().await?;
     sqlx::query!(
         "UPDATE users SET
-             display_name = COALESCE($2, display_name),
+             display_name = coalesce($2, display_name),
              phone = CASE WHEN $3 THEN $4 ELSE phone END,
              contact_email = CASE WHEN $5 THEN $6 ELSE contact_email END,
-             share_phone = COALESCE($7, share_phone),
-             share_email = COALESCE($8, share_email),
-             language = COALESCE($9, language),
-             notifications_enabled = COALESCE($10, notifications_enabled),
-             onboarding_completed = COALESCE($11, onboarding_completed)
+             share_phone = coalesce($7, share_phone),
+             share_email = coalesce($8, share_email),
+             language = coalesce($9, language),
+             notifications_enabled = coalesce($10, notifications_enabled),
+             onboarding_completed = coalesce($11, onboarding_completed)
          WHERE id = $1",
         session.user_id,
         patch.display_name.map(Option::unwrap_or_default),

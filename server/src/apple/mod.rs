@@ -4,7 +4,6 @@ mod client;
 mod key_cache;
 
 use async_trait::async_trait;
-
 pub use client::{APPLE_ORIGIN, AppleClient};
 
 use crate::error::{ApiError, ErrorCode};

@@ -8,10 +8,10 @@ mod session;
 mod sign_in;
 mod sign_up;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use password::{NewPassword, PasswordHasher};
 pub use session::{Session, SessionKeys, authenticate_token};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

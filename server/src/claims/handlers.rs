@@ -2,14 +2,12 @@ use axum::extract::State;
 use uuid::Uuid;
 
 use super::types::{ClaimPatch, NewClaim};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult},
-    flights::lock_flight,
-    http::{Json, Path},
-    items::{Item, commit_item_change, lock_item},
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult};
+use crate::flights::lock_flight;
+use crate::http::{Json, Path};
+use crate::items::{Item, commit_item_change, lock_item};
+use crate::state::AppState;
 
 /// Open a claim
 ///

@@ -3,9 +3,9 @@
 mod handlers;
 mod types;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use types::Claim;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

@@ -1,4 +1,4 @@
-//! Who is asking for a page: language, browser cookie and kind of client.
+//! The client of a finder page: its address, browser cookie, language and type.
 
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;

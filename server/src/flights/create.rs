@@ -1,4 +1,5 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Deserialize;
 use sqlx::PgConnection;
@@ -6,18 +7,14 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::{
-    Flight, FlightLeg, FlightNumber,
-    item_links::insert_item_links,
-    queries::{commit_flight_change, get_flight},
-};
-use crate::{
-    account::lock_account,
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody, ErrorCode},
-    http::Json,
-    state::AppState,
-};
+use super::item_links::insert_item_links;
+use super::queries::{commit_flight_change, load_flight};
+use super::{Flight, FlightLeg, FlightNumber};
+use crate::account::lock_account;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::Json;
+use crate::state::AppState;
 
 const MAX_FLIGHTS_PER_ACCOUNT: i64 = 1000;
 
@@ -71,7 +68,7 @@ pub async fn create_flight(
     .fetch_one(&mut *transaction)
     .await?;
     if existing.is_replay {
-        let flight = get_flight(&mut *transaction, user_id, request.id).await?;
+        let flight = load_flight(&mut *transaction, user_id, request.id).await?;
         return Ok((StatusCode::OK, Json(flight)));
     }
     if existing.flight_count >= MAX_FLIGHTS_PER_ACCOUNT {

@@ -1,13 +1,12 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use uuid::Uuid;
 
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult},
-    http::Path,
-    live::{Collection, publish_change},
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult};
+use crate::http::Path;
+use crate::live::{Collection, publish_change};
+use crate::state::AppState;
 
 /// Delete a flight
 ///

@@ -4,13 +4,12 @@ use sqlx::PgConnection;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::{Flight, lock_flight, queries::commit_flight_change};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult},
-    http::{Json, Path},
-    state::AppState,
-};
+use super::queries::commit_flight_change;
+use super::{Flight, lock_flight};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Json, Path};
+use crate::state::AppState;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

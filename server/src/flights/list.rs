@@ -3,7 +3,10 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::{Flight, list_flights};
-use crate::{auth::Session, error::ApiResult, http::Json, state::AppState};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::Json;
+use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
 pub struct FlightList {

@@ -4,13 +4,12 @@ use serde::Deserialize;
 use utoipa::IntoParams;
 use validator::Validate;
 
-use super::{FlightNumber, lookup_cache::FlightLookup};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody, ErrorCode},
-    http::{Json, Query},
-    state::AppState,
-};
+use super::FlightNumber;
+use super::lookup_cache::FlightLookup;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::{Json, Query};
+use crate::state::AppState;
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[serde(rename_all = "camelCase")]

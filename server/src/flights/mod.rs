@@ -13,14 +13,14 @@ mod queries;
 mod refresh;
 mod source;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use http_source::HttpFlightSource;
 pub use leg::{FlightLeg, FlightStatus};
 pub use lookup_cache::FlightLookupCache;
 pub use number::FlightNumber;
 pub use queries::{Flight, list_flights, lock_flight};
 pub use source::FlightSource;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

@@ -1,14 +1,13 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
-use sqlx::{PgConnection, PgExecutor, PgTransaction, types::Json};
+use sqlx::types::Json;
+use sqlx::{PgConnection, PgExecutor, PgTransaction};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::FlightLeg;
-use crate::{
-    error::{ApiError, ApiResult},
-    live::{Collection, publish_change},
-};
+use crate::error::{ApiError, ApiResult};
+use crate::live::{Collection, publish_change};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -36,7 +35,7 @@ pub async fn list_flights(
     Ok(flights)
 }
 
-pub async fn get_flight(
+pub async fn load_flight(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     flight_id: Uuid,
@@ -68,7 +67,7 @@ pub async fn commit_flight_change(
     owner_id: Uuid,
     flight_id: Uuid,
 ) -> ApiResult<Flight> {
-    let flight = get_flight(&mut *transaction, owner_id, flight_id).await?;
+    let flight = load_flight(&mut *transaction, owner_id, flight_id).await?;
     publish_change(&mut *transaction, owner_id, Collection::Flights).await?;
     transaction.commit().await?;
     Ok(flight)

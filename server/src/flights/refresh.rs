@@ -5,14 +5,13 @@ use chrono::{TimeDelta, Utc};
 use futures_util::{StreamExt, TryStreamExt, stream};
 use tokio::time::sleep;
 
-use super::{Flight, FlightLeg, list::FlightList, list_flights};
-use crate::{
-    auth::Session,
-    error::ApiResult,
-    http::Json,
-    live::{Collection, publish_change},
-    state::AppState,
-};
+use super::list::FlightList;
+use super::{Flight, FlightLeg, list_flights};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::Json;
+use crate::live::{Collection, publish_change};
+use crate::state::AppState;
 
 /// Flights are refreshed this long before and after their scheduled departure.
 const REFRESH_WINDOW: TimeDelta = TimeDelta::hours(24);

@@ -1,13 +1,13 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 
-use super::{Item, commit_item_change, get_item, requests::NewItem};
-use crate::{
-    account::lock_account,
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody, ErrorCode},
-    http::Json,
-    state::AppState,
-};
+use super::requests::NewItem;
+use super::{Item, commit_item_change, load_item};
+use crate::account::lock_account;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::Json;
+use crate::state::AppState;
 
 const MAX_ITEMS_PER_ACCOUNT: i64 = 500;
 
@@ -35,7 +35,7 @@ pub async fn create_item(
     .fetch_one(&mut *transaction)
     .await?;
     if existing.is_replay {
-        let item = get_item(&mut *transaction, user_id, request.id).await?;
+        let item = load_item(&mut *transaction, user_id, request.id).await?;
         return Ok((StatusCode::OK, Json(item)));
     }
     if existing.item_count >= MAX_ITEMS_PER_ACCOUNT {

@@ -1,15 +1,14 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use uuid::Uuid;
 
 use super::lock_item;
-use crate::{
-    auth::Session,
-    error::ApiResult,
-    http::Path,
-    live::{Collection, publish_change},
-    photos::remove_item_photo,
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::Path;
+use crate::live::{Collection, publish_change};
+use crate::photos::remove_item_photo;
+use crate::state::AppState;
 
 /// Delete an item
 ///

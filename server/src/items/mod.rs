@@ -10,11 +10,11 @@ mod status;
 mod types;
 mod update;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
-pub use queries::{commit_item_change, get_item, list_items, lock_item};
+pub use queries::{commit_item_change, list_items, load_item, lock_item};
 pub use receipt_number::ReceiptNumber;
 pub use types::{Item, ItemColour, ItemStatus, ItemType};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

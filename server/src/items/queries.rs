@@ -2,19 +2,17 @@ use sqlx::{PgConnection, PgExecutor, PgTransaction};
 use uuid::Uuid;
 
 use super::{Item, ItemColour, ItemStatus, ItemType};
-use crate::{
-    claims::Claim,
-    error::{ApiError, ApiResult},
-    live::{Collection, publish_change},
-    photos::get_photo_url,
-};
+use crate::claims::Claim;
+use crate::error::{ApiError, ApiResult};
+use crate::live::{Collection, publish_change};
+use crate::photos::get_photo_url;
 
 /// Returns the owner's items, oldest first.
 pub async fn list_items(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<Vec<Item>> {
     select_items(executor, owner_id, None).await
 }
 
-pub async fn get_item(
+pub async fn load_item(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     item_id: Uuid,
@@ -53,7 +51,7 @@ pub async fn commit_item_change(
     )
     .execute(&mut *transaction)
     .await?;
-    let item = get_item(&mut *transaction, owner_id, item_id).await?;
+    let item = load_item(&mut *transaction, owner_id, item_id).await?;
     publish_change(&mut *transaction, owner_id, Collection::Items).await?;
     transaction.commit().await?;
     Ok(item)

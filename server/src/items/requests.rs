@@ -1,4 +1,5 @@
-use serde::{Deserialize, Deserializer, de::Error};
+use serde::de::Error;
+use serde::{Deserialize, Deserializer};
 use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;

@@ -7,12 +7,10 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::{Item, ItemStatus, commit_item_change, lock_item};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody, ErrorCode},
-    http::{Json, Path},
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::{Json, Path};
+use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -1,13 +1,12 @@
 use axum::extract::State;
 use uuid::Uuid;
 
-use super::{Item, commit_item_change, lock_item, requests::ItemPatch};
-use crate::{
-    auth::Session,
-    error::ApiResult,
-    http::{Json, Path},
-    state::AppState,
-};
+use super::requests::ItemPatch;
+use super::{Item, commit_item_change, lock_item};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::{Json, Path};
+use crate::state::AppState;
 
 /// Change an item's fields
 #[utoipa::path(patch, path = "/items/{id}", tag = "items", request_body = ItemPatch,

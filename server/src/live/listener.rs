@@ -1,12 +1,14 @@
 //! The instance's single LISTEN connection.
 
-use std::{convert::Infallible, time::Duration};
+use std::convert::Infallible;
+use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::postgres::{PgConnectOptions, PgListener, PgPoolOptions};
 use tokio::time::{interval, sleep, timeout};
 
-use super::{hub::LiveHub, notification::CHANNEL};
+use super::hub::LiveHub;
+use super::notification::CHANNEL;
 use crate::state::AppState;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(2);

@@ -1,8 +1,9 @@
-//! What instances tell each other through PostgreSQL's NOTIFY. Inside a transaction, a
+//! Notifications between instances, through PostgreSQL's NOTIFY. Inside a transaction, a
 //! notification is delivered at the commit and never after a rollback.
 
 use serde::{Deserialize, Serialize};
-use sqlx::{PgExecutor, types::Json};
+use sqlx::PgExecutor;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 pub const CHANNEL: &str = "live_updates";

@@ -3,10 +3,9 @@
 mod locale;
 mod negotiation;
 
-use serde::Serialize;
-
 pub use locale::Locale;
 pub use negotiation::negotiate_locale;
+use serde::Serialize;
 
 /// Returns the serialised name of a unit enum variant, which is also its key in the Fluent files.
 pub fn get_variant_name(variant: &impl Serialize) -> String {

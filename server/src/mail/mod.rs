@@ -4,7 +4,6 @@ mod smtp;
 
 use async_trait::async_trait;
 use serde::Serialize;
-
 pub use smtp::SmtpMailer;
 
 /// A plain-text email.

@@ -1,4 +1,4 @@
-//! The one way to add a message to a conversation, for the finder and for the owner.
+//! Appends the finder's and the owner's messages to a conversation.
 
 use sqlx::PgConnection;
 use uuid::Uuid;

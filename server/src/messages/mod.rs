@@ -5,11 +5,11 @@ mod owner_handlers;
 mod queries;
 mod types;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use append::{AppendError, AppendedMessage, MessageDraft, append_message};
 pub use queries::list_messages;
 pub use types::{MAX_MESSAGE_LENGTH, Message, MessagePreset, MessageSender};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

@@ -1,4 +1,5 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -9,15 +10,13 @@ use super::{
     MAX_MESSAGE_LENGTH, Message, MessageDraft, MessagePreset, MessageSender, append_message,
     list_messages,
 };
-use crate::{
-    account::load_user,
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody},
-    http::{Json, Path},
-    scans::check_scan_owner,
-    state::AppState,
-    text::deserialize_optional_text,
-};
+use crate::account::load_user;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::{Json, Path};
+use crate::scans::check_scan_owner;
+use crate::state::AppState;
+use crate::text::deserialize_optional_text;
 
 #[derive(Serialize, ToSchema)]
 pub struct MessageList {

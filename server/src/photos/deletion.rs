@@ -1,18 +1,16 @@
-//! Photos leave the store through retried jobs, so that a store outage never blocks a deletion.
+//! Retried jobs delete stored photos, so that a store outage never blocks a request.
 //! The jobs name no account, because they must outlive it.
 
 use axum::extract::State;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::{
-    auth::Session,
-    error::ApiResult,
-    http::{Json, Path},
-    items::{Item, commit_item_change, lock_item},
-    jobs::{Job, enqueue_job},
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::{Json, Path};
+use crate::items::{Item, commit_item_change, lock_item};
+use crate::jobs::{Job, enqueue_job};
+use crate::state::AppState;
 
 /// Remove an item's photo
 #[utoipa::path(delete, path = "/items/{id}/photo", tag = "photos",

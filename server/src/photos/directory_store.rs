@@ -2,7 +2,8 @@ use std::io::ErrorKind;
 use std::path::{self, PathBuf};
 
 use async_trait::async_trait;
-use tokio::{fs, io::AsyncWriteExt};
+use tokio::fs;
+use tokio::io::AsyncWriteExt;
 use uuid::Uuid;
 
 use super::store::{PhotoStore, get_object_name};

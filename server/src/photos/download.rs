@@ -6,12 +6,10 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::convert_store_error;
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult},
-    http::{API_PREFIX, Path},
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult};
+use crate::http::{API_PREFIX, Path};
+use crate::state::AppState;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

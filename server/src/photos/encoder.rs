@@ -1,14 +1,14 @@
 //! Turns an upload into the JPEG that is stored. Re-encoding drops EXIF, and with it the position
 //! where the photo was taken.
 
-use std::{io::Cursor, sync::Arc};
+use std::io::Cursor;
+use std::sync::Arc;
 
 use axum::body::Bytes;
-use image::{
-    DynamicImage, ImageDecoder, ImageError, ImageReader, Limits, Rgb, RgbImage,
-    codecs::jpeg::JpegEncoder,
-};
-use tokio::{sync::Semaphore, task::spawn_blocking};
+use image::codecs::jpeg::JpegEncoder;
+use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Limits, Rgb, RgbImage};
+use tokio::sync::Semaphore;
+use tokio::task::spawn_blocking;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 

@@ -12,8 +12,6 @@ mod upload;
 use std::sync::Arc;
 
 use axum::extract::DefaultBodyLimit;
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use deletion::{delete_unreferenced_photo, enqueue_owner_photo_deletions, remove_item_photo};
 pub use directory_store::DirectoryPhotoStore;
 pub use download::get_photo_url;
@@ -21,6 +19,8 @@ pub use encoder::PhotoEncoder;
 pub use s3_store::S3PhotoStore;
 pub use store::PhotoStore;
 pub use upload::MAX_CONCURRENT_UPLOADS;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::config::Environment;
 use crate::error::{ApiError, ErrorCode};

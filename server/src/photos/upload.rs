@@ -3,15 +3,14 @@ use std::time::Duration;
 use axum::extract::{Request, State};
 use uuid::Uuid;
 
-use super::{convert_store_error, form::PhotoUpload, remove_item_photo};
-use crate::{
-    auth::Session,
-    error::{ApiResult, ErrorBody},
-    http::{Json, Path},
-    items::{Item, commit_item_change, get_item, lock_item},
-    jobs::{Job, enqueue_job_after},
-    state::AppState,
-};
+use super::form::PhotoUpload;
+use super::{convert_store_error, remove_item_photo};
+use crate::auth::Session;
+use crate::error::{ApiResult, ErrorBody};
+use crate::http::{Json, Path};
+use crate::items::{Item, commit_item_change, load_item, lock_item};
+use crate::jobs::{Job, enqueue_job_after};
+use crate::state::AppState;
 
 /// Each upload in progress holds up to 10 MB.
 pub const MAX_CONCURRENT_UPLOADS: usize = 16;
@@ -41,7 +40,7 @@ pub async fn upload_photo(
         .await
         .map_err(anyhow::Error::from)?;
     let upload = PhotoUpload::read_from_request(request).await?;
-    let item = get_item(&state.pool, user_id, id).await?;
+    let item = load_item(&state.pool, user_id, id).await?;
     if item.photo_id == Some(upload.photo_id) {
         return Ok(Json(item));
     }

@@ -6,14 +6,13 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::{Scan, queries::load_scan};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult},
-    http::{Json, Path},
-    live::{Collection, publish_change, publish_scan_change},
-    state::AppState,
-};
+use super::Scan;
+use super::queries::load_scan;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Json, Path};
+use crate::live::{Collection, publish_change, publish_scan_change};
+use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]

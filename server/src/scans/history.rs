@@ -5,17 +5,13 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
-use super::{
-    Scan,
-    cursor::ScanCursor,
-    queries::{ScanFilter, find_scans, load_scan},
-};
-use crate::{
-    auth::Session,
-    error::ApiResult,
-    http::{Json, Path, Query},
-    state::AppState,
-};
+use super::Scan;
+use super::cursor::ScanCursor;
+use super::queries::{ScanFilter, list_scans, load_scan};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::{Json, Path, Query};
+use crate::state::AppState;
 
 const DEFAULT_PAGE_SIZE: u32 = 50;
 
@@ -63,7 +59,7 @@ pub async fn get_scans(
         // The extra row shows whether there is a next page.
         limit: Some(i64::from(page_size) + 1),
     };
-    let mut scans = find_scans(&state.pool, session.user_id, filter).await?;
+    let mut scans = list_scans(&state.pool, session.user_id, filter).await?;
 
     let has_next_page = scans.len() > page_size as usize;
     scans.truncate(page_size as usize);

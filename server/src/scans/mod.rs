@@ -6,11 +6,11 @@ mod history;
 mod queries;
 mod types;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use cursor::ScanCursor;
-pub use queries::{ScanFilter, check_scan_owner, find_scans};
+pub use queries::{ScanFilter, check_scan_owner, list_scans};
 pub use types::Scan;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

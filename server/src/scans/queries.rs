@@ -2,11 +2,10 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
-use super::{Scan, cursor::ScanCursor};
-use crate::{
-    error::{ApiError, ApiResult},
-    messages::{Message, MessagePreset, MessageSender},
-};
+use super::Scan;
+use super::cursor::ScanCursor;
+use crate::error::{ApiError, ApiResult};
+use crate::messages::{Message, MessagePreset, MessageSender};
 
 /// Makes the planner read an index in sort order and stop at the limit. A cached generic plan
 /// cannot choose the index that suits the filters. A bitmap scan, which it prefers when it
@@ -44,14 +43,14 @@ pub async fn load_scan(pool: &PgPool, owner_id: Uuid, scan_id: Uuid) -> ApiResul
         scan_id: Some(scan_id),
         ..ScanFilter::default()
     };
-    find_scans(pool, owner_id, filter)
+    list_scans(pool, owner_id, filter)
         .await?
         .pop()
         .ok_or_else(|| ApiError::not_found("scan"))
 }
 
 /// Returns the owner's scans that match `filter`, newest first.
-pub async fn find_scans(
+pub async fn list_scans(
     pool: &PgPool,
     owner_id: Uuid,
     filter: ScanFilter,

@@ -1,4 +1,5 @@
-use std::{fmt, str::FromStr};
+use std::fmt;
+use std::str::FromStr;
 
 use rand::seq::IndexedRandom;
 use serde_with::DeserializeFromStr;

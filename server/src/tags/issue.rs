@@ -1,10 +1,14 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use serde::Serialize;
 use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use super::TagCode;
-use crate::{auth::Session, error::ApiResult, http::Json, state::AppState};
+use crate::auth::Session;
+use crate::error::ApiResult;
+use crate::http::Json;
+use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

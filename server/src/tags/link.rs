@@ -6,14 +6,12 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::TagCode;
-use crate::{
-    account::lock_account,
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody, ErrorCode},
-    http::{ClientAddress, Json, Path},
-    items::{Item, commit_item_change, lock_item},
-    state::AppState,
-};
+use crate::account::lock_account;
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::{ClientAddress, Json, Path};
+use crate::items::{Item, commit_item_change, lock_item};
+use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]

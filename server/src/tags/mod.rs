@@ -5,10 +5,10 @@ mod issue;
 mod link;
 mod release;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
 pub use code::TagCode;
 pub use release::release_tag;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

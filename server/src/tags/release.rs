@@ -1,4 +1,4 @@
-//! The operator's release of a tag that a stranger claimed.
+//! The operator's release of a tag that the wrong account claimed.
 
 use anyhow::Context;
 use sqlx::{Connection, PgConnection};

@@ -7,13 +7,11 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::state::{TrackerState, commit_tracker_change};
-use crate::{
-    auth::Session,
-    error::{ApiError, ApiResult, ErrorBody},
-    http::Json,
-    items::lock_item,
-    state::AppState,
-};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::Json;
+use crate::items::lock_item;
+use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]

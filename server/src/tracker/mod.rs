@@ -4,9 +4,9 @@ mod assignment;
 mod registration;
 mod state;
 
-use utoipa_axum::{router::OpenApiRouter, routes};
-
-pub use state::{TrackerState, get_tracker_state};
+pub use state::{TrackerState, load_tracker_state};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::state::AppState;
 

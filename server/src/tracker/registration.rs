@@ -1,19 +1,18 @@
-use axum::{extract::State, http::StatusCode};
+use axum::extract::State;
+use axum::http::StatusCode;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::state::{TrackerState, commit_tracker_change, get_tracker_state};
-use crate::{
-    account::lock_account,
-    auth::Session,
-    database::violates_constraint,
-    error::{ApiError, ApiResult, ErrorBody},
-    http::Json,
-    state::AppState,
-    text::deserialize_text,
-};
+use super::state::{TrackerState, commit_tracker_change, load_tracker_state};
+use crate::account::lock_account;
+use crate::auth::Session;
+use crate::database::violates_constraint;
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::Json;
+use crate::state::AppState;
+use crate::text::deserialize_text;
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct TrackerRegistration {
@@ -32,7 +31,9 @@ pub async fn get_tracker(
     State(state): State<AppState>,
     session: Session,
 ) -> ApiResult<Json<TrackerState>> {
-    Ok(Json(get_tracker_state(&state.pool, session.user_id).await?))
+    Ok(Json(
+        load_tracker_state(&state.pool, session.user_id).await?,
+    ))
 }
 
 /// Register the tracker or correct its serial

@@ -37,7 +37,7 @@ pub struct TrackerState {
     assignments: Vec<TrackerAssignment>,
 }
 
-pub async fn get_tracker_state(
+pub async fn load_tracker_state(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
 ) -> sqlx::Result<TrackerState> {
@@ -84,7 +84,7 @@ pub(super) async fn commit_tracker_change(
     mut transaction: PgTransaction<'_>,
     owner_id: Uuid,
 ) -> sqlx::Result<TrackerState> {
-    let state = get_tracker_state(&mut *transaction, owner_id).await?;
+    let state = load_tracker_state(&mut *transaction, owner_id).await?;
     publish_change(&mut *transaction, owner_id, Collection::Tracker).await?;
     transaction.commit().await?;
     Ok(state)

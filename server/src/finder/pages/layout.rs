@@ -1,4 +1,4 @@
-//! The frame of every page. Style and script are inline, so that a page takes one request.
+//! The layout of every page. Style and script are inline, so that a page takes one request.
 
 use std::fmt::Display;
 use std::sync::LazyLock;

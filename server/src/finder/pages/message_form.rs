@@ -14,7 +14,7 @@ pub struct MessageForm<'a> {
     pub error: Option<FormError>,
     pub message_count: usize,
     pub has_location: bool,
-    /// A closed conversation shows the form only to give back a refused message.
+    /// A closed conversation shows the form only to display a refused message again.
     pub is_closed: bool,
 }
 

@@ -1,4 +1,4 @@
-//! Pages that show no item: the home page, and the answers to requests that cannot be served.
+//! Pages that show no item: the home page, and the responses to requests that cannot be served.
 
 use askama::Template;
 use axum::http::{StatusCode, header};
@@ -139,7 +139,7 @@ impl Notice {
     }
 }
 
-/// Whatever failed, all that a finder can do is try again.
+/// Every server error gets the same notice, because the finder can only retry.
 impl From<ApiError> for Notice {
     fn from(_: ApiError) -> Self {
         Self::Unavailable

@@ -1,8 +1,9 @@
 //! Pages that read no data.
 
+use std::collections::HashMap;
+
 use axum::extract::Query;
 use axum::response::{IntoResponse, Redirect, Response};
-use std::collections::HashMap;
 
 use crate::finder::pages::Notice;
 use crate::finder::visitor::Visitor;

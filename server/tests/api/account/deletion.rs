@@ -2,6 +2,7 @@ use serde_json::json;
 use sqlx::AssertSqlSafe;
 
 use super::populated_account::{ALERT_EMAIL, EMAIL, PopulatedAccount, TAG_CODE};
+use crate::helpers::photos::{count_stored_photos, wait_for_photo_count};
 use crate::helpers::{PASSWORD, TestServer, wait_until};
 
 /// Returns the tables, of any schema, with a row whose text matches the regular expression.
@@ -75,15 +76,11 @@ async fn no_table_refers_to_the_account_afterwards() {
 async fn photos_are_removed() {
     let server = TestServer::start().await;
     let account = PopulatedAccount::create(&server).await;
-    let count_photos = || std::fs::read_dir(&server.photo_directory).unwrap().count();
-    assert_eq!(count_photos(), 1);
+    assert_eq!(count_stored_photos(&server), 1);
 
     account.client.delete("/account").await.expect_status(204);
 
-    wait_until("the photo is removed", async || {
-        (count_photos() == 0).then_some(())
-    })
-    .await;
+    wait_for_photo_count(&server, 0).await;
 }
 
 #[tokio::test]

@@ -1,12 +1,8 @@
-use std::io::Cursor;
-
 use chrono::Utc;
-use image::{ImageFormat, RgbImage};
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 use serde_json::json;
 
-use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id};
+use crate::helpers::photos::{create_jpeg, upload_photo};
+use crate::helpers::{ApiClient, TestServer, generate_id};
 
 pub const EMAIL: &str = "ana@example.com";
 pub const ALERT_EMAIL: &str = "alerts@example.com";
@@ -35,7 +31,9 @@ impl PopulatedAccount {
 
         let item_id = client.create_item().await;
         client.link_tag(&item_id, TAG_CODE).await.expect_status(200);
-        upload_photo(&client, &item_id).await;
+        upload_photo(&client, &item_id, &generate_id(), create_jpeg())
+            .await
+            .expect_status(200);
         assign_tracker(&client, &item_id).await;
         let flight_id = add_flight(&client, &item_id).await;
         open_claim(&client, &item_id, &flight_id).await;
@@ -53,20 +51,6 @@ impl PopulatedAccount {
             flight_id,
         }
     }
-}
-
-async fn upload_photo(client: &ApiClient, item_id: &str) {
-    let mut jpeg = Cursor::new(Vec::new());
-    RgbImage::new(16, 16)
-        .write_to(&mut jpeg, ImageFormat::Jpeg)
-        .unwrap();
-    let form = Form::new()
-        .text("photoId", generate_id())
-        .part("file", Part::bytes(jpeg.into_inner()));
-    let request = client.build_request(Method::PUT, &format!("/items/{item_id}/photo"));
-    ApiResponse::receive(request.multipart(form))
-        .await
-        .expect_status(200);
 }
 
 async fn assign_tracker(client: &ApiClient, item_id: &str) {

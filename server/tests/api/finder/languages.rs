@@ -50,10 +50,13 @@ fn every_finder_message_exists_in_every_language() {
 }
 
 #[test]
-fn every_notification_message_exists_in_french() {
-    let list_ids = |locale| list_message_ids(locale, "notifications.ftl");
-
-    assert_eq!(list_ids(Locale::French), list_ids(Locale::English));
+fn every_push_and_mail_message_exists_in_french() {
+    for file_name in ["account.ftl", "notifications.ftl"] {
+        assert_eq!(
+            list_message_ids(Locale::French, file_name),
+            list_message_ids(Locale::English, file_name)
+        );
+    }
 }
 
 #[test]

@@ -1,6 +1,7 @@
 mod client;
 mod database;
 mod finder;
+pub mod photos;
 mod resources;
 mod server;
 mod tagged_item;

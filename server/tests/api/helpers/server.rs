@@ -104,6 +104,16 @@ impl TestServer {
         Finder::new(&self.client.origin)
     }
 
+    /// Waits until no job is queued or running.
+    pub async fn wait_for_idle_jobs(&self) {
+        wait_until("every job has finished", async || {
+            let query = sqlx::query("SELECT FROM apalis.jobs WHERE status <> 'Done' LIMIT 1");
+            let unfinished_job = query.fetch_optional(&self.pool).await.unwrap();
+            unfinished_job.is_none().then_some(())
+        })
+        .await;
+    }
+
     /// Waits until at least `count` pushes are sent, and returns all of them.
     pub async fn wait_for_pushes(&self, count: usize) -> Vec<Push> {
         wait_until("the pushes are sent", async || {

@@ -3,7 +3,7 @@ use std::sync::Arc;
 use async_trait::async_trait;
 use revoir_server::mail::{Mail, Mailer};
 
-use super::{set_alert_email, wait_for_idle_jobs};
+use super::set_alert_email;
 use crate::finder::start_with_tagged_item;
 use crate::helpers::{TaggedItem, TestServer};
 
@@ -43,7 +43,7 @@ async fn no_email_is_sent_without_a_confirmed_address() {
 
     finder.scan_tag(&item.code).await;
 
-    wait_for_idle_jobs(&server).await;
+    server.wait_for_idle_jobs().await;
     assert!(server.mailer.get_sent_mail().is_empty());
 }
 
@@ -56,7 +56,7 @@ async fn tag_sends_at_most_10_emails_an_hour() {
         server.create_finder().scan_tag(&item.code).await;
     }
 
-    wait_for_idle_jobs(&server).await;
+    server.wait_for_idle_jobs().await;
     assert_eq!(server.mailer.get_sent_mail().len(), 10);
 }
 

@@ -8,7 +8,7 @@ use serde_json::{Value, json};
 use wiremock::matchers::{method, path};
 use wiremock::{Mock, MockServer, ResponseTemplate};
 
-use super::{set_alert_email, wait_for_idle_jobs};
+use super::set_alert_email;
 use crate::helpers::{TaggedItem, TestServer};
 
 struct Scenario {
@@ -55,7 +55,7 @@ impl Scenario {
     /// Returns every notification that the gateway received until the jobs finished.
     async fn scan_tag(&self) -> Vec<Value> {
         self.server.create_finder().scan_tag(&self.item.code).await;
-        wait_for_idle_jobs(&self.server).await;
+        self.server.wait_for_idle_jobs().await;
         let requests = self.gorush.received_requests().await.unwrap();
         requests
             .iter()

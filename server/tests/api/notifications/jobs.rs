@@ -5,7 +5,6 @@ use revoir_server::jobs::{delete_account_jobs, purge_finished_jobs};
 use revoir_server::notifications::{Push, PushGateway, PushOutcome};
 use sqlx::Executor;
 
-use super::wait_for_idle_jobs;
 use crate::finder::start_with_tagged_item;
 use crate::helpers::{TaggedItem, TestServer, wait_until};
 
@@ -71,7 +70,7 @@ async fn failed_job_is_scheduled_again_after_a_delay() {
 async fn purge_deletes_finished_jobs() {
     let server = TestServer::start().await;
     scan_new_item(&server).await;
-    wait_for_idle_jobs(&server).await;
+    server.wait_for_idle_jobs().await;
 
     purge_finished_jobs(&server.pool).await.unwrap();
 

@@ -3,7 +3,6 @@ use revoir_server::live::{Collection, LiveEvent};
 use revoir_server::notifications::PushUrgency;
 use serde_json::json;
 
-use super::wait_for_idle_jobs;
 use crate::finder::start_with_tagged_item;
 use crate::helpers::{Finder, TaggedItem, TestServer};
 
@@ -51,7 +50,7 @@ async fn merged_load_and_empty_form_send_no_further_push() {
     finder.scan_tag(&item.code).await;
     finder.post_form(&path, &[]).await.expect_status(303);
 
-    wait_for_idle_jobs(&server).await;
+    server.wait_for_idle_jobs().await;
     assert_eq!(server.push_gateway.get_sent_pushes().len(), 1);
 }
 
@@ -115,7 +114,7 @@ async fn no_push_is_sent_when_notifications_are_off() {
 
     finder.scan_tag(&item.code).await;
 
-    wait_for_idle_jobs(&server).await;
+    server.wait_for_idle_jobs().await;
     assert!(server.push_gateway.get_sent_pushes().is_empty());
 }
 

@@ -7,6 +7,7 @@ use revoir_server::http::render_openapi_json;
 use serde_json::{Value, json};
 
 use super::support::*;
+use crate::helpers::photos::{build_photo_form, create_jpeg, upload_photo};
 use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id};
 
 const TIME: &str = "2024-01-01T10:00:00Z";

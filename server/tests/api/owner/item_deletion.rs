@@ -2,6 +2,7 @@ use serde_json::json;
 
 use super::support::*;
 use crate::helpers::generate_id;
+use crate::helpers::photos::{create_jpeg, upload_photo, wait_for_photo_count};
 
 #[tokio::test]
 async fn replayed_deletion_is_not_found() {

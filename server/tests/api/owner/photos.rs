@@ -8,8 +8,9 @@ use revoir_server::photos::DirectoryPhotoStore;
 use serde_json::{Value, json};
 use tempfile::NamedTempFile;
 
-use super::support::*;
-use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id, wait_until};
+use super::support::start_with_item;
+use crate::helpers::photos::*;
+use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id};
 
 /// A big-endian TIFF block with one entry: orientation 6, a quarter turn clockwise.
 const EXIF: &[u8] = b"MM\0\x2a\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0";
@@ -55,15 +56,7 @@ async fn run_delayed_jobs(server: &TestServer) {
     server
         .execute_sql("UPDATE apalis.jobs SET run_at = now()")
         .await;
-    wait_until("every job is done", async || {
-        let query = "SELECT NOT EXISTS (SELECT FROM apalis.jobs WHERE status <> 'Done')";
-        let is_done: bool = sqlx::query_scalar(query)
-            .fetch_one(&server.pool)
-            .await
-            .unwrap();
-        is_done.then_some(())
-    })
-    .await;
+    server.wait_for_idle_jobs().await;
 }
 
 #[tokio::test]

@@ -1,12 +1,7 @@
-use std::io::Cursor;
-
 use chrono::{DateTime, TimeDelta, Utc};
-use image::{DynamicImage, ImageFormat};
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 
-use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id, wait_until};
+use crate::helpers::{ApiClient, ApiResponse, TestServer, generate_id};
 
 /// Returns a server, an owner and the id of the owner's only item.
 pub async fn start_with_item() -> (TestServer, ApiClient, String) {
@@ -64,41 +59,4 @@ pub async fn register_tracker(owner: &ApiClient) -> Value {
 pub async fn assign_tracker(owner: &ApiClient, item_id: &str, from: &str) -> ApiResponse {
     let assignment = json!({ "id": generate_id(), "itemId": item_id, "from": from });
     owner.post("/tracker/assignments", assignment).await
-}
-
-pub fn encode_image(image: &DynamicImage, format: ImageFormat) -> Vec<u8> {
-    let mut file = Vec::new();
-    image.write_to(Cursor::new(&mut file), format).unwrap();
-    file
-}
-
-pub fn create_jpeg() -> Vec<u8> {
-    encode_image(&DynamicImage::new_rgb8(16, 8), ImageFormat::Jpeg)
-}
-
-pub fn build_photo_form(photo_id: &str, file: Vec<u8>) -> Form {
-    Form::new()
-        .text("photoId", photo_id.to_owned())
-        .part("file", Part::bytes(file).file_name("photo.jpg"))
-}
-
-pub async fn upload_photo(
-    owner: &ApiClient,
-    item_id: &str,
-    photo_id: &str,
-    file: Vec<u8>,
-) -> ApiResponse {
-    let request = owner.build_request(Method::PUT, &format!("/items/{item_id}/photo"));
-    ApiResponse::receive(request.multipart(build_photo_form(photo_id, file))).await
-}
-
-pub fn count_stored_photos(server: &TestServer) -> usize {
-    std::fs::read_dir(&server.photo_directory).unwrap().count()
-}
-
-pub async fn wait_for_photo_count(server: &TestServer, expected: usize) {
-    wait_until("the store has the expected photo count", async || {
-        (count_stored_photos(server) == expected).then_some(())
-    })
-    .await;
 }

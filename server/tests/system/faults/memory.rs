@@ -8,6 +8,7 @@ use tokio::net::TcpStream;
 use tokio::time::timeout;
 
 use crate::helpers::TestDatabase;
+use crate::helpers::photos::create_jpeg;
 use crate::support::*;
 
 /// The kernel's counter is approximate, so a later reading can be slightly lower.
@@ -25,7 +26,7 @@ fn read_peak_memory_megabytes(server: &ServerProcess) -> usize {
 
 /// A small JPEG whose frame header declares 16,000 x 16,000 pixels, 768 MB when decoded.
 fn build_decompression_bomb() -> Vec<u8> {
-    let mut jpeg = Owner::encode_photo();
+    let mut jpeg = create_jpeg();
     let frame_header = jpeg
         .windows(2)
         .position(|marker| marker == [0xff, 0xc0])

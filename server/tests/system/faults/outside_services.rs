@@ -3,6 +3,7 @@
 use serde_json::json;
 
 use super::wait_for_job_purge;
+use crate::helpers::photos::create_jpeg;
 use crate::helpers::{TestDatabase, wait_until};
 use crate::support::*;
 
@@ -87,7 +88,7 @@ async fn assert_photo_upload_gets_503(fault: Fault) {
     let scenario = Scenario::start("S3_ENDPOINT_URL", fault).await;
 
     let (response, _) = tokio::join!(
-        scenario.owner.upload_photo(Owner::encode_photo()),
+        scenario.owner.upload_photo(create_jpeg()),
         scenario.scan_during_fault()
     );
 

@@ -1,10 +1,6 @@
-use std::io::Cursor;
-
-use image::{ImageFormat, RgbImage};
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 use serde_json::json;
 
+use crate::helpers::photos::upload_photo;
 use crate::helpers::{ApiClient, ApiResponse, generate_id};
 
 pub const OWNER_EMAIL: &str = "ana@example.com";
@@ -46,24 +42,7 @@ impl Owner {
             .expect_status(204);
     }
 
-    pub fn encode_photo() -> Vec<u8> {
-        let mut jpeg = Cursor::new(Vec::new());
-        RgbImage::new(16, 16)
-            .write_to(&mut jpeg, ImageFormat::Jpeg)
-            .unwrap();
-        jpeg.into_inner()
-    }
-
     pub async fn upload_photo(&self, file: Vec<u8>) -> ApiResponse {
-        let form = Form::new()
-            .text("photoId", generate_id())
-            .part("file", Part::bytes(file).file_name("photo.jpg"));
-        let path = format!("/items/{}/photo", self.item_id);
-        ApiResponse::receive(
-            self.client
-                .build_request(Method::PUT, &path)
-                .multipart(form),
-        )
-        .await
+        upload_photo(&self.client, &self.item_id, &generate_id(), file).await
     }
 }
