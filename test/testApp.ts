@@ -3,7 +3,7 @@ import { createAppStore } from '@/store/appStore';
 import { createFakeDevice } from './fakes/fakeDevice';
 import { createStubServer } from './fakes/stubServer';
 
-export const CREDENTIALS = { email: 'ana@example.com', password: 'correct horse' };
+const CREDENTIALS = { email: 'ana@example.com', password: 'correct horse' };
 
 const runningApps = [];
 

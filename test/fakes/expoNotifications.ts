@@ -1,17 +1,7 @@
 /** A replacement for the expo-notifications module, with `emit` functions for the system's side. */
+import { createEmitter } from './emitter';
 
-type Listener = (event: unknown) => void;
-
-function createEmitter() {
-  const listeners = new Set<Listener>();
-  return {
-    addListener(listener: Listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    },
-    emit: (event: unknown) => listeners.forEach((listener) => listener(event)),
-  };
-}
+const createAddListener = (emitter) => (listener) => ({ remove: emitter.subscribe(listener) });
 
 const [notifications, responses, tokens] = [createEmitter(), createEmitter(), createEmitter()];
 const toNotification = (data: unknown) => ({ request: { content: { data } } });
@@ -29,9 +19,9 @@ export const AndroidImportance = { LOW: 4, DEFAULT: 5, HIGH: 6 };
 export const PermissionStatus = { GRANTED: 'granted' };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
-export const addNotificationReceivedListener = notifications.addListener;
-export const addNotificationResponseReceivedListener = responses.addListener;
-export const addPushTokenListener = tokens.addListener;
+export const addNotificationReceivedListener = createAddListener(notifications);
+export const addNotificationResponseReceivedListener = createAddListener(responses);
+export const addPushTokenListener = createAddListener(tokens);
 export const getLastNotificationResponse = () => lastResponse;
 export const clearLastNotificationResponse = () => (lastResponse = null);
 export const cancelAllScheduledNotificationsAsync = async () => scheduledRequests.clear();

@@ -1,34 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-function createEmitter() {
-  const handlers = new Set();
-  return {
-    subscribe(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-    emit: (value?) => [...handlers].forEach((handler) => handler(value)),
-  };
-}
-
-function createMemoryStorage() {
-  const storage = {
-    values: new Map(),
-    isFull: false,
-    unreadableKey: null,
-    async getItem(key) {
-      if (key === storage.unreadableKey) throw new Error('disk I/O error');
-      return storage.values.get(key) ?? null;
-    },
-    async setItem(key, value) {
-      if (storage.isFull) throw new Error('database or disk is full');
-      storage.values.set(key, value);
-    },
-    removeItem: async (key) => void storage.values.delete(key),
-    multiRemove: async (keys) => keys.forEach((key) => storage.values.delete(key)),
-  };
-  return storage;
-}
+import { createEmitter } from './emitter';
+import { createMemoryStorage } from './memoryStorage';
 
 function createMemoryPhotoStore() {
   const files = new Map();
