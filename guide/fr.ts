@@ -13,17 +13,17 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
   chapters: {
     account: {
       title: 'Créer votre compte',
-      text: 'Vous décidez de ce qu’un scan révèle de vous. Au départ : rien.',
+      text: 'Vous décidez de ce qu’un scan révèle de vous. Au départ : rien.',
       steps: [
         `Touchez ${label('auth.signIn.createAccount')} et saisissez un e-mail et un mot de passe, ou continuez avec Apple.`,
         'Indiquez votre nom. Ajoutez si vous le souhaitez un numéro ou un e-mail de contact, et activez leur affichage.',
         `Touchez ${label('onboarding.continue')} et autorisez les notifications.`,
       ],
-      note: `${label('auth.signIn.forgotPassword')} vous envoie un code à 6 chiffres, valable une fois pendant 30 minutes.`,
+      note: `${label('auth.signIn.forgotPassword')} vous envoie un code à 6 chiffres, valable une fois pendant 30 minutes.`,
     },
     items: {
       title: 'Ajouter vos objets',
-      text: 'L’accueil montre chaque objet avec son état, son dernier scan et son vol.',
+      text: 'L’accueil montre chaque objet avec son statut, son dernier scan et son vol.',
       steps: [
         `Touchez ${label('dashboard.addItem')}, choisissez un type et une couleur, puis donnez-lui un nom.`,
         'Ajoutez une photo et, une fois à l’aéroport, le numéro de votre reçu de bagage. Ils servent au comptoir.',
@@ -37,10 +37,10 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
       steps: [
         `Ouvrez l’objet et touchez ${label('tags.link.title')}.`,
         'Tenez le haut du téléphone contre l’étiquette jusqu’à ce qu’il vibre.',
-        `Pas de NFC ? Touchez ${label('tags.link.typeCode')} et recopiez le code gravé, qui commence par AAA.`,
+        `Pas de NFC ? Touchez ${label('tags.link.typeCode')} et recopiez le code gravé, qui commence par AAA.`,
         'Fixez-la à l’extérieur de l’objet, puis essayez-la avec un autre téléphone.',
       ],
-      note: 'Associer le même code à un autre de vos objets le déplace. Le dissocier ou supprimer l’objet le libère : chacun peut alors l’associer.',
+      note: 'Associer le même code à un autre de vos objets le déplace. Le dissocier ou supprimer l’objet le libère : chacun peut alors l’associer.',
     },
     makeTag: {
       title: 'Créer votre étiquette',
@@ -48,13 +48,13 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
       steps: [
         `Dans ${label('tags.link.title')}, touchez ${label('tags.link.makeTag')}.`,
         `${label('tags.make.label')} produit un PDF à découper et à glisser dans un porte-étiquette.`,
-        `${label('tags.make.sticker')} inscrit le code sur un NTAG213 vierge ou plus grand. Éloignez-le du métal.`,
+        `${label('tags.make.sticker')} inscrit le code sur un NTAG213 ou supérieur, vierge. Éloignez-le du métal.`,
       ],
       note: 'Vous pouvez verrouiller un autocollant contre la réécriture. C’est définitif, pour vous aussi.',
     },
     finder: {
       title: 'Ce qu’affiche un scan',
-      text: 'L’étiquette ou le code QR ouvre une page web, en 12 langues, même si votre téléphone est éteint.',
+      text: 'L’étiquette ou le QR code ouvre une page web, en 12 langues, même si votre téléphone est éteint.',
       steps: [
         'La personne voit le type et la couleur de l’objet. Elle peut vous appeler ou vous écrire si vous affichez vos coordonnées.',
         'Elle peut envoyer une phrase toute prête ou son propre message.',
@@ -70,7 +70,7 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
         'Touchez la notification, ou le message sur la fiche de l’objet.',
         'Envoyez une réponse rapide, lue dans la langue de la personne, ou votre propre texte, qui n’est pas traduit.',
         'Elle vous lit sur la page de l’étiquette, ou plus tard grâce à son lien.',
-        `Pour finir, touchez ${label('conversation.close.action')} dans le menu. Elle se ferme aussi après 30 jours sans message.`,
+        `Pour finir, touchez ${label('conversation.close.action')} dans le menu. Elle est aussi close après 30 jours sans message.`,
       ],
       note: 'Retrouvez-vous dans un lieu public, comme un service bagages ou une réception d’hôtel. N’envoyez jamais d’argent ni de mot de passe.',
     },
@@ -101,20 +101,20 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
         'Montrez la fiche au comptoir, même hors ligne.',
         `Touchez ${label('claim.start')} et notez la référence du dossier. Revoir vous rappelle les délais.`,
         'Suivez les étapes pour partager la position du traceur depuis Localiser.',
-        'Notez le jour du retour : le délai de réclamation en dépend.',
-        `${label('claim.savePdf')} produit un résumé sans positions ni messages reçus.`,
+        'Notez le jour du retour : le délai de réclamation en dépend.',
+        `${label('claim.savePdf')} produit un récapitulatif sans positions ni messages reçus.`,
       ],
-      note: 'Selon la Convention de Montréal, réclamez par écrit sous 7 jours après réception d’un bagage abîmé, 21 jours s’il était retardé. Après 21 jours d’absence, il est réputé perdu. À titre indicatif : vérifiez les conditions de la compagnie.',
+      note: 'Selon la Convention de Montréal, réclamez par écrit sous 7 jours après réception d’un bagage abîmé, 21 jours s’il était retardé. Après 21 jours d’absence, il est réputé perdu. À titre indicatif : vérifiez les conditions de la compagnie.',
     },
     flights: {
       title: 'Suivre vos vols',
-      text: 'État, horaires, terminal et porte s’affichent avec les bagages qui vous accompagnent.',
+      text: 'Statut, horaires, terminal et porte s’affichent avec les bagages qui vous accompagnent.',
       steps: [
         `Dans ${label('common.tabs.flights')}, touchez ${label('flights.add')}, puis saisissez son numéro et sa date de départ.`,
         'Choisissez votre trajet s’il y en a plusieurs, puis les objets à bord.',
-        'De 24 heures avant le départ à 24 heures après, il s’actualise toutes les 15 minutes à l’écran. Tirez vers le bas pour l’actualiser.',
+        'De 24 heures avant le départ à 24 heures après, il s’actualise toutes les 15 minutes à l’écran. Tirez vers le bas pour l’actualiser.',
       ],
-      note: `Les heures sont celles de chaque aéroport. Sans informations de vol, touchez ${label('flights.form.enterManually')} : ce vol n’aura pas de suivi en direct.`,
+      note: `Les heures sont celles de chaque aéroport. Sans informations de vol, touchez ${label('flights.form.enterManually')} : ce vol n’aura pas de suivi en direct.`,
     },
     tracker: {
       title: 'Déplacer votre traceur',
@@ -130,11 +130,11 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
       title: 'Sans connexion',
       text: 'Vos objets, vos scans récents, vos vols et votre fiche bagage restent sur le téléphone.',
       steps: [
-        `Continuez à modifier, répondre et déclarer. Chaque changement est marqué ${label('common.pending')}.`,
-        'Ouvrez Revoir une fois en ligne : il les envoie.',
-        `Un changement refusé est marqué ${label('common.notSaved')}. À vous de le corriger ou de l’abandonner.`,
+        `Continuez à modifier, répondre et déclarer. Chaque modification est marquée ${label('common.pending')}.`,
+        'Ouvrez Revoir une fois en ligne : il les envoie.',
+        `Une modification refusée est marquée ${label('common.notSaved')}. À vous de la corriger ou de l’abandonner.`,
       ],
-      note: 'Une perte en attente n’apparaît pas lors d’un scan. La déconnexion efface les changements en attente : Revoir vous prévient avant.',
+      note: 'Une perte en attente n’apparaît pas lors d’un scan. La déconnexion efface les modifications en attente : Revoir vous prévient avant.',
     },
     settings: {
       title: 'Réglages et données',
@@ -144,7 +144,7 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
         `${label('settings.export.title')} produit un fichier JSON.`,
         `${label('settings.deletion.title')} efface tout et libère vos étiquettes, après la saisie de DELETE.`,
       ],
-      note: 'La suppression est immédiate et définitive. Les sauvegardes expirent sous 30 jours.',
+      note: 'La suppression est immédiate et définitive. Les sauvegardes expirent sous 30 jours.',
     },
   },
   limits: {
@@ -165,7 +165,7 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
       },
       {
         title: 'Revoir ne contacte aucune compagnie',
-        text: 'La déclaration et la réclamation vous reviennent. Certaines compagnies ne laissent que 48 heures pour déclarer.',
+        text: 'La déclaration et la réclamation vous reviennent. Certaines compagnies ne laissent que 48 heures pour déclarer.',
       },
       {
         title: 'Une alerte peut tarder',
@@ -177,7 +177,7 @@ export const createFrenchText = (label: FormatLabel): GuideText => ({
       },
       {
         title: 'Capacités',
-        text: '500 objets et 1 000 vols par compte, 100 messages par conversation, 500 caractères par message.',
+        text: '500 objets et 1 000 vols par compte, 100 messages par conversation, 500 caractères par message.',
       },
     ],
   },

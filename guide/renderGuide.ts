@@ -85,12 +85,10 @@ export function renderGuide(language: Language, screenshotUrls: Map<string, stri
     ...CHAPTER_IDS.map((id) => renderChapter(id, text.chapters[id], screenshotUrls)),
     renderLimits(text.limits),
   ];
-  // French puts a space before these marks, and a line must not break there.
-  const body = pages.join('').replace(/ ([?!:])/g, '\u00a0$1');
   return `<!doctype html>
     <html lang="${language}">
       <title>Revoir · ${title}</title>
       <style>${renderFontFaces()}${readFileSync(path.join(__dirname, 'guide.css'), 'utf8')}</style>
-      <body>${body}</body>
+      <body>${pages.join('')}</body>
     </html>`;
 }

@@ -56,7 +56,7 @@ export const claim = {
     reportedOn: 'Reported to the airline on',
     notReported: 'Choose a date',
     clearDate: 'Clear this date',
-    tooLong: 'Use at most {{limit}} characters.',
+    tooLong: 'Use {{limit}} characters at most.',
     arrivalAfterReturn: 'This is after the day the bag came back.',
     reportBeforeArrival: 'This is before the day the bag was due.',
   },

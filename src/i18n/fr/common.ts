@@ -22,7 +22,7 @@ export const common: Translation<typeof english> = {
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
   loadFailed: 'Chargement impossible',
-  tooLong: '{{limit}} caractères au maximum. Vous en avez saisi {{characterCount}}.',
+  tooLong: '{{limit}} caractères au maximum. Vous en avez saisi {{characterCount}}.',
   tagline: 'Étiquetez-le. Revoyez-le.',
   tabs: {
     home: 'Accueil',
@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   unreadCount_one: '{{count}} message non lu',
   unreadCount_other: '{{count}} messages non lus',
   unsavedChanges: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi n’a pas été enregistré.',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
@@ -49,8 +49,8 @@ export const common: Translation<typeof english> = {
     tomorrow: 'Demain',
     dayAndTime: '{{day}}, {{time}}',
     justNow: 'à l’instant',
-    minutesAgo: 'il y a {{count}} min',
-    hoursAgo: 'il y a {{count}} h',
+    minutesAgo: 'il y a {{count}} min',
+    hoursAgo: 'il y a {{count}} h',
     ageYesterday: 'hier',
     ageOnDate: 'le {{date}}',
   },

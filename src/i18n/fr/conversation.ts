@@ -22,22 +22,22 @@ export const conversation: Translation<typeof english> = {
     label: 'Écrire une réponse',
     send: 'Envoyer',
     hint: 'Vos réponses s’affichent sur la page de l’étiquette.',
-    counter: '{{length}} caractères sur {{maximum}}',
-    tooLong: 'Trop long : {{length}} caractères sur {{maximum}}',
+    counter: '{{length}} caractères sur {{maximum}}',
+    tooLong: 'Trop long : {{length}} caractères sur {{maximum}}',
   },
   discardReply: {
-    title: 'Abandonner cette réponse ?',
+    title: 'Abandonner cette réponse ?',
     message: 'Votre interlocuteur ne l’a pas reçue.',
   },
   close: {
-    action: 'Fermer la conversation',
-    title: 'Fermer cette conversation ?',
+    action: 'Clore la conversation',
+    title: 'Fermer cette conversation ?',
     message: 'Plus personne ne pourra y écrire. Les messages restent dans votre historique.',
   },
   closed: {
     title: 'Conversation fermée',
     message:
-      'Vous l’avez fermée, ou elle est restée 30 jours sans message. Un prochain scan en ouvrira une autre.',
+      'Vous l’avez fermée, ou elle est restée 30 jours sans message. Un prochain scan en ouvrira une autre.',
   },
   deleted: {
     title: 'Ce scan n’existe plus',

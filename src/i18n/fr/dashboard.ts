@@ -19,7 +19,7 @@ export const dashboard: Translation<typeof english> = {
   tracker: {
     assigned: 'Le traceur est sur',
     unassigned: 'Choisissez un objet pour votre traceur',
-    unregistered: 'Vous avez un traceur ? Configurez-le',
+    unregistered: 'Vous avez un traceur ? Configurez-le',
   },
   unreachable: {
     title: 'Impossible de vous joindre',
@@ -29,7 +29,7 @@ export const dashboard: Translation<typeof english> = {
   },
   empty: {
     title: 'Ajoutez votre premier objet',
-    message: 'Étiquetez une valise, un sac ou un vélo : qui le trouve pourra vous joindre.',
+    message: 'Étiquetez une valise, un sac ou un vélo : qui le trouve pourra vous joindre.',
     steps: {
       describe: 'Décrivez\nvotre objet',
       link: 'Associez\nson étiquette',

@@ -41,9 +41,9 @@ export const flights: Translation<typeof english> = {
     manual: 'Saisi par vous',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h {{minutes}}',
-    days: '{{days}} jours',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}}',
+    days: '{{days}} jours',
   },
   link: { title: 'Associer un vol', instruction: 'Choisissez les vols de cet objet.' },
   form: {

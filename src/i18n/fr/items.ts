@@ -49,7 +49,7 @@ export const items: Translation<typeof english> = {
     lostMessage: 'Qui scanne l’étiquette ne la verra qu’une fois ce téléphone de nouveau en ligne.',
     clearedTitle: 'Il peut encore apparaître comme perdu',
     clearedMessage:
-      'Ce changement est enregistré sur ce téléphone et partira dès qu’il sera en ligne.',
+      'Cette modification est enregistrée sur ce téléphone et partira dès qu’il sera en ligne.',
   },
   actions: {
     claim: 'Aide bagage',
@@ -68,14 +68,14 @@ export const items: Translation<typeof english> = {
     notePlaceholder: 'Ce qui s’est passé, à qui vous avez parlé…',
     privacy:
       'Ces informations sont facultatives et privées. La personne qui trouve l’objet ne les voit jamais.',
-    airline: 'Perdu en avion ?',
+    airline: 'Perdu en avion ?',
     airlineHint: 'La compagnie aérienne n’est pas prévenue',
     openClaim: 'Réclamation en cours',
     openClaimHint: 'Votre fiche pour le comptoir et vos délais',
   },
   deletion: {
-    title: 'Supprimer cet objet ?',
-    message: '« {{name}} », ses scans et ses messages seront supprimés définitivement.',
+    title: 'Supprimer cet objet ?',
+    message: '« {{name}} », ses scans et ses messages seront supprimés définitivement.',
     confirm: 'Supprimer l’objet',
     done: 'Objet supprimé',
   },

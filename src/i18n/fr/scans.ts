@@ -6,10 +6,10 @@ export const scans: Translation<typeof english> = {
   views: { label: 'Affichage', map: 'Carte', history: 'Historique' },
   locationShared: 'Position partagée',
   noLocation: 'Position non partagée',
-  quote: '« {{message}} »',
+  quote: '« {{message}} »',
   accuracy: {
-    metres: 'Précision de {{distance}} m',
-    kilometres: 'Précision de {{distance, number}} km',
+    metres: 'Précision de {{distance}} m',
+    kilometres: 'Précision de {{distance, number}} km',
     unknown: 'Précision inconnue',
   },
   filters: {
@@ -17,7 +17,7 @@ export const scans: Translation<typeof english> = {
     allItems: 'Tous',
     period: 'Période',
     allTime: 'Toutes dates',
-    dayCount: '{{count}} jours',
+    dayCount: '{{count}} jours',
     lastDays: '{{count}} derniers jours',
     clear: 'Effacer les filtres',
     noMatchTitle: 'Aucun scan ne correspond',
@@ -49,7 +49,7 @@ export const scans: Translation<typeof english> = {
   pin: {
     age: 'Localisé {{age}}',
     message: 'Message reçu',
-    latestMessage: 'Dernier : {{message}}',
+    latestMessage: 'Dernier : {{message}}',
     reply: 'Répondre',
     write: 'Écrire un message',
     viewConversation: 'Voir la conversation',
@@ -59,7 +59,7 @@ export const scans: Translation<typeof english> = {
   history: {
     emptyTitle: 'Aucun scan pour l’instant',
     emptyMessage:
-      'Chaque scan de vos étiquettes apparaît ici. Essayez : approchez une étiquette d’un téléphone.',
+      'Chaque scan de vos étiquettes apparaît ici. Essayez : approchez une étiquette d’un téléphone.',
     showItems: 'Voir mes objets',
   },
   item: {

@@ -22,7 +22,7 @@ export const settings: Translation<typeof english> = {
   },
   preview: {
     title: 'Ce qu’affiche un scan',
-    status: 'État de l’objet',
+    status: 'Statut de l’objet',
     caption: 'Exemple avec une valise bleue',
     itemTitle: 'Valise bleue',
     footnote:
@@ -66,7 +66,7 @@ export const settings: Translation<typeof english> = {
     activeMessage: 'Nous écrivons à {{email}} quand une de vos étiquettes est scannée.',
     change: 'Changer d’adresse',
     turnOff: 'Désactiver',
-    turnOffTitle: 'Désactiver les alertes par e-mail ?',
+    turnOffTitle: 'Désactiver les alertes par e-mail ?',
     turnOffMessage: 'Pour les réactiver, il faudra confirmer de nouveau votre adresse.',
   },
   guide: {
@@ -85,7 +85,7 @@ export const settings: Translation<typeof english> = {
   export: { title: 'Exporter mes données', fileName: 'revoir-mes-donnees.json' },
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter ?',
+    title: 'Se déconnecter ?',
     message:
       'Vos étiquettes fonctionnent toujours, mais ce téléphone ne recevra plus ni alertes ni rappels.',
     unsentTitle_one: '{{count}} modification non enregistrée',
@@ -99,9 +99,9 @@ export const settings: Translation<typeof english> = {
   deletion: {
     title: 'Supprimer toutes mes données',
     heading: 'C’est définitif',
-    message: 'Vos données sont effacées aussitôt. Les sauvegardes expirent sous 30 jours.',
+    message: 'Vos données sont effacées aussitôt. Les sauvegardes expirent sous 30 jours.',
     apple:
-      'Vérifiez ensuite que Revoir a disparu de « Connexion avec Apple » dans les réglages du téléphone.',
+      'Vérifiez ensuite que Revoir a disparu de « Connexion avec Apple » dans les réglages du téléphone.',
     account: { title: 'Votre compte', message: 'Identifiants, nom et coordonnées' },
     items: {
       title: 'Vos objets',

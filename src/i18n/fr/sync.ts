@@ -6,7 +6,7 @@ export const sync: Translation<typeof english> = {
   unavailable: 'Revoir est indisponible',
   pendingCount_one: '{{count}} modification en attente',
   pendingCount_other: '{{count}} modifications en attente',
-  lastSync: 'Dernière synchronisation : {{timestamp}}',
+  lastSync: 'Dernière synchronisation : {{timestamp}}',
   neverSynced: 'Pas encore synchronisé',
   storageFailure:
     'Votre téléphone n’a pas pu enregistrer ou lire certaines données de Revoir. Vérifiez vos dernières modifications et libérez de l’espace si nécessaire.',
@@ -17,7 +17,7 @@ export const sync: Translation<typeof english> = {
   introduction: 'Revoir a refusé ces modifications. Corrigez-les, réessayez ou abandonnez-les.',
   correct: 'Corriger',
   discard: 'Abandonner',
-  discardTitle: 'Abandonner cette modification ?',
+  discardTitle: 'Abandonner cette modification ?',
   discardMessage: 'Elle sera perdue, ainsi que les modifications qui en dépendent.',
   emptyTitle: 'Plus rien à vérifier',
   emptyMessage: 'Aucune modification n’attend votre décision.',
@@ -44,6 +44,6 @@ export const sync: Translation<typeof english> = {
     unlinkFlightItem: 'Dissocier le vol',
     sendMessage: 'Répondre au message',
     markScanRead: 'Marquer comme lu',
-    closeConversation: 'Fermer la conversation',
+    closeConversation: 'Clore la conversation',
   },
 };

@@ -18,7 +18,7 @@ export const tags: Translation<typeof english> = {
     typeCodeHint: 'Il est gravé sur l’étiquette',
     scanTag: 'Scanner l’étiquette',
     scanTagHint: 'Approchez-en votre téléphone',
-    makeTag: 'Pas d’étiquette ? Créez-la',
+    makeTag: 'Pas d’étiquette ? Créez-la',
     makeTagHint: 'QR code à imprimer ou autocollant NFC',
     saved: 'Étiquette associée',
     queued: 'L’étiquette sera associée dès votre retour en ligne',
@@ -92,28 +92,28 @@ export const tags: Translation<typeof english> = {
     },
   },
   released:
-    'L’étiquette {{tagCode}} sera libérée : la scanner ne permettra plus de vous joindre, et n’importe qui pourra l’associer.',
+    'L’étiquette {{tagCode}} sera libérée : la scanner ne permettra plus de vous joindre, et n’importe qui pourra l’associer.',
   replace: {
     action: 'Remplacer l’étiquette',
-    title: 'Remplacer l’étiquette actuelle ?',
+    title: 'Remplacer l’étiquette actuelle ?',
   },
   move: {
     action: 'Déplacer l’étiquette',
-    title: 'Déplacer cette étiquette ?',
+    title: 'Déplacer cette étiquette ?',
     message:
-      'L’étiquette {{tagCode}} est sur « {{name}} ». Cet objet n’aura plus d’étiquette, mais gardera ses anciens scans.',
+      'L’étiquette {{tagCode}} est sur « {{name}} ». Cet objet n’aura plus d’étiquette, mais gardera ses anciens scans.',
   },
   unlink: {
     action: 'Dissocier l’étiquette',
-    title: 'Dissocier cette étiquette ?',
+    title: 'Dissocier cette étiquette ?',
     done: 'Étiquette dissociée',
   },
   foreign: {
     title: 'Cette étiquette ne mène pas à Revoir',
     writable:
-      'Elle ouvre {{host}} : vous ne recevriez aucune alerte. Réécrivez-la avec l’adresse de Revoir, son code ne change pas.',
+      'Elle ouvre {{host}} : vous ne recevriez aucune alerte. Réécrivez-la avec l’adresse de Revoir, son code ne change pas.',
     locked:
-      'Elle ouvre {{host}} : vous ne recevriez aucune alerte, et elle ne peut pas être réécrite. Ajoutez un QR code portant le même code.',
+      'Elle ouvre {{host}} : vous ne recevriez aucune alerte, et elle ne peut pas être réécrite. Ajoutez un QR code portant le même code.',
     rewrite: 'Réécrire l’étiquette',
     later: 'Plus tard',
   },
@@ -124,7 +124,7 @@ export const tags: Translation<typeof english> = {
     label: 'Imprimer un QR code',
     labelHint: 'Lisible par tous les téléphones',
     sticker: 'Écrire un autocollant NFC',
-    stickerHint: 'Un NTAG213 vierge ou supérieur',
+    stickerHint: 'NTAG213 ou supérieur, vierge',
     offline: 'Une connexion est nécessaire pour obtenir un nouveau code.',
   },
   unconfirmed: {
@@ -141,7 +141,7 @@ export const tags: Translation<typeof english> = {
     another: 'Écrire un autre autocollant',
     steps: {
       prepare: 'Prenez un autocollant non verrouillé et éloignez-le du métal.',
-      hold: 'Touchez « Lancer l’écriture », puis posez le haut du téléphone dessus.',
+      hold: 'Touchez « Lancer l’écriture », puis posez le haut du téléphone dessus.',
       wait: 'Ne bougez pas pendant que Revoir écrit l’adresse et la vérifie.',
     },
     address: 'Ce qui sera écrit',
@@ -149,7 +149,7 @@ export const tags: Translation<typeof english> = {
     ready: 'Prêt à écrire',
     prompt: 'Tenez le haut du téléphone contre l’autocollant jusqu’à la vibration.',
     nothingLinked: 'Rien n’a été associé.',
-    overwriteTitle: 'Effacer cet autocollant ?',
+    overwriteTitle: 'Effacer cet autocollant ?',
     overwriteMessage:
       'Il ouvre {{address}}. Pour remplacer cette adresse, présentez-le une nouvelle fois.',
     overwrite: 'Effacer et écrire',
@@ -162,7 +162,7 @@ export const tags: Translation<typeof english> = {
   lock: {
     action: 'Verrouiller l’autocollant',
     hint: 'Facultatif. Empêche de le réécrire',
-    title: 'Verrouiller définitivement ?',
+    title: 'Verrouiller définitivement ?',
     message:
       'C’est irréversible. Personne, pas même vous, ne pourra réécrire ni effacer cet autocollant. Vous pourrez toujours déplacer son code vers un autre objet.',
     confirm: 'Verrouiller définitivement',
@@ -183,8 +183,8 @@ export const tags: Translation<typeof english> = {
       attach: 'Glissez-le dans un porte-étiquette ou couvrez-le d’adhésif transparent.',
     },
     privacy: 'L’étiquette n’affiche ni nom ni coordonnées.',
-    finderTitle: 'Objet trouvé ?',
+    finderTitle: 'Objet trouvé ?',
     finderMessage: 'Scannez pour joindre son propriétaire.',
-    sheetTitle: 'Étiquettes pour « {{name}} »',
+    sheetTitle: 'Étiquettes pour « {{name}} »',
   },
 };

@@ -2,7 +2,7 @@ import type { tracker as english } from '../en/tracker';
 import type { Translation } from '../translation';
 
 export const tracker: Translation<typeof english> = {
-  serial: 'Nº de série {{serial}}',
+  serial: 'N° de série {{serial}}',
   assignedTo: 'Le traceur est sur',
   since: 'Depuis {{day}}, {{time}}',
   unassigned: 'Sur aucun objet',
@@ -22,7 +22,7 @@ export const tracker: Translation<typeof english> = {
   register: 'Enregistrer un traceur',
   setUp: 'Configurer dans Localiser',
   setUpHint: 'Pour le jumeler, touchez + dans Objets.',
-  editSerial: 'Modifier le nº de série',
+  editSerial: 'Modifier le n° de série',
   remove: 'Retirer le traceur',
   removeTitle: 'Retirer ce traceur ?',
   removeMessage:
