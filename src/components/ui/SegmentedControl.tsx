@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { Text } from './Text';
@@ -8,12 +8,15 @@ import { Touchable } from './Touchable';
 
 /** The segments share one line, in a header also with its title. */
 const MAX_LABEL_SCALE = 1.3;
+const THUMB_INSET = 3;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
+  /** Spreads the segments over the parent's width. Otherwise the labels decide the width. */
+  isFullWidth?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -21,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isFullWidth = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -40,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectOption(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isFullWidth && styles.growingSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -60,9 +64,11 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.border },
-  segment: { flexGrow: 1, padding: 3 },
+  segment: { padding: THUMB_INSET },
+  // Unlike CSS, React Native widens a content-sized parent to let such a child fill the free space.
+  growingSegment: { flexGrow: 1 },
   thumb: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * THUMB_INSET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.l + spacing.xxs,

@@ -36,6 +36,7 @@ export function FinderPreviewScreen() {
         label={t('settings.preview.status')}
         options={STATUSES.map((value) => ({ value, label: t(`common.itemStatuses.${value}`) }))}
         value={status}
+        isFullWidth
         onChange={setStatus}
       />
       <View role="region" aria-label={t('settings.preview.caption')} style={styles.window}>
