@@ -21,7 +21,7 @@ const MIN_HEIGHT_FOR_STEPS = 740;
 
 export function DashboardEmptyState({ onAddItem }: { onAddItem: () => void }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const ringSize = Math.min(280, height * 0.3);
 
   return (
@@ -35,7 +35,7 @@ export function DashboardEmptyState({ onAddItem }: { onAddItem: () => void }) {
       message={t('dashboard.empty.message')}
       action={{ label: t('dashboard.addItem'), icon: Plus, onPress: onAddItem }}
     >
-      {height >= MIN_HEIGHT_FOR_STEPS && (
+      {height / fontScale >= MIN_HEIGHT_FOR_STEPS && (
         <Card isPadded style={styles.steps}>
           {STEPS.map(({ key, icon, tone }) => (
             <View key={key} style={styles.step}>
