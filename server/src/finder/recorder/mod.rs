@@ -5,12 +5,11 @@ mod batch;
 use std::sync::Arc;
 use std::time::Duration;
 
+pub use batch::RecordedScan;
+use batch::{Load, LoadOutcome, record_loads};
 use sqlx::PgPool;
 use tokio::sync::{Semaphore, mpsc, oneshot};
 use tokio::time::Instant;
-
-pub use batch::RecordedScan;
-use batch::{Load, LoadOutcome, record_loads};
 
 use super::visitor::Browser;
 use crate::error::{ApiError, ApiResult, ErrorCode};

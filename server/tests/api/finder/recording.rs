@@ -19,6 +19,18 @@ async fn load_as_new_finder(server: &TestServer, item: &TaggedItem) -> u16 {
     server.create_finder().get_page(&item.tag_path).await.status
 }
 
+async fn wait_for_stalled_statements(server: &TestServer, count: i64) {
+    wait_until("the statements are stalled", async || {
+        let query = sqlx::query_scalar(
+            "SELECT count(*) FROM pg_stat_activity
+             WHERE datname = current_database() AND wait_event = 'PgSleep'",
+        );
+        let stalled_count: i64 = query.fetch_one(&server.pool).await.unwrap();
+        (stalled_count >= count).then_some(())
+    })
+    .await;
+}
+
 #[tokio::test]
 async fn load_records_a_scan_without_location() {
     let (_server, item, finder) = start_with_tagged_item().await;
@@ -176,18 +188,24 @@ async fn scan_is_rolled_back_when_its_job_cannot_be_enqueued() {
 }
 
 #[tokio::test]
-async fn writer_resumes_after_a_statement_that_never_returns() {
-    let (server, item, finder) = start_with_tagged_item().await;
-    // A sequence is not transactional, so only the first insert stalls.
-    let stall_first_insert = "
-        CREATE SEQUENCE insert_count;
-        ALTER TABLE scans ADD CHECK (nextval('insert_count') > 1 OR pg_sleep(600) IS NULL)";
-    server.pool.execute(stall_first_insert).await.unwrap();
-    finder.get_page(&item.tag_path).await.expect_status(503);
-    // The stalled transaction still locks its item, so the tag moves to another one.
-    let other_item_id = item.owner.create_item().await;
-    let link = item.owner.link_tag(&other_item_id, &item.code).await;
-    link.expect_status(200);
+async fn recording_resumes_after_every_concurrent_batch_has_stalled() {
+    let (server, item, _) = start_with_tagged_item().await;
+    let stalled_items = join_all((0..4).map(|_| TaggedItem::create(&server))).await;
+    let stall_other_inserts = format!(
+        "ALTER TABLE scans ADD CHECK (item_id = '{}' OR pg_sleep(600) IS NULL)",
+        item.id
+    );
+    server
+        .pool
+        .execute(AssertSqlSafe(stall_other_inserts))
+        .await
+        .unwrap();
+    // Each load starts once the previous one has stalled, so that it gets a batch of its own.
+    let stalled_loads = stalled_items.iter().zip(0..).map(async |(item, index)| {
+        wait_for_stalled_statements(&server, index).await;
+        load_as_new_finder(&server, item).await
+    });
+    assert_eq!(join_all(stalled_loads).await, [503; 4]);
 
-    finder.get_page(&item.tag_path).await.expect_status(200);
+    assert_eq!(load_as_new_finder(&server, &item).await, 200);
 }
