@@ -5,7 +5,7 @@ CREATE TYPE verification_purpose AS ENUM ('password_reset', 'alert_email');
 CREATE TABLE users (
     id uuid PRIMARY KEY,
     -- Lower case. NULL for an Apple identity, which is never merged with a password account.
-    sign_in_email text CONSTRAINT users_sign_in_email_key UNIQUE,
+    sign_in_email text UNIQUE,
     password_hash text,
     apple_subject text UNIQUE,
     apple_refresh_token text,
@@ -49,3 +49,18 @@ CREATE TABLE verification_codes (
     expires_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, purpose)
 );
+
+-- A trigger covers every way to revoke a session, including the cascade from a deleted user.
+-- The channel and the payload match `Notification` in src/live/notification.rs.
+CREATE FUNCTION notify_session_revoked() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify(
+        'live_updates',
+        json_build_object('type', 'session_revoked', 'owner_id', OLD.user_id)::text
+    );
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER notify_session_revoked AFTER DELETE ON sessions
+    FOR EACH ROW EXECUTE FUNCTION notify_session_revoked();

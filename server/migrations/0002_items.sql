@@ -40,3 +40,10 @@ CREATE TABLE tags (
     item_id uuid NOT NULL UNIQUE DEFERRABLE INITIALLY DEFERRED REFERENCES items ON DELETE CASCADE,
     claimed_at timestamptz NOT NULL DEFAULT now()
 );
+
+-- All that a finder may see of an item. Unshared contact fields never leave the database.
+CREATE VIEW public_items AS
+SELECT items.id, owner_id, item_type, colour, status = 'lost' AS is_lost,
+       CASE WHEN share_phone THEN phone END AS phone,
+       CASE WHEN share_email THEN contact_email END AS email
+FROM items JOIN users ON users.id = owner_id;

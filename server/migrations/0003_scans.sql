@@ -41,9 +41,7 @@ CREATE TABLE messages (
 );
 CREATE INDEX ON messages (scan_id, sent_at);
 
--- All that a finder may see of an item. Unshared contact fields never leave the database.
-CREATE VIEW public_items AS
-SELECT items.id, owner_id, item_type, colour, status = 'lost' AS is_lost,
-       CASE WHEN share_phone THEN phone END AS phone,
-       CASE WHEN share_email THEN contact_email END AS email
-FROM items JOIN users ON users.id = owner_id;
+-- A scan without messages stays open, so that the finder can take any time to write.
+CREATE FUNCTION is_conversation_closed(closed_at timestamptz, last_message_at timestamptz)
+RETURNS boolean LANGUAGE sql STABLE
+RETURN closed_at IS NOT NULL OR coalesce(last_message_at < now() - interval '30 days', false);
