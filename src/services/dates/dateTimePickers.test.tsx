@@ -70,3 +70,13 @@ test('dismissing the Android dialog cancels', () => {
   DateTimePickerAndroid.open.mock.calls[0][0].onDismiss();
   expect(props.onCancel).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [{ minimumDate: '2027-08-21' }, '2027-08-21'],
+  [{ maximumDate: '2027-08-19' }, '2027-08-19'],
+])('iOS confirms the nearest date within %p', (limits, expected) => {
+  const props = createProps({ value: '2027-08-20', ...limits });
+  render(<IosDateTimePicker {...props} />);
+  fireEvent.press(screen.getByText('Done'));
+  expect(props.onConfirm).toHaveBeenCalledWith(expected);
+});
