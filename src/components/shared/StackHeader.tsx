@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, MAX_TITLE_SCALE, Text } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
 
 interface StackHeaderProps {
@@ -30,6 +30,7 @@ export function StackHeader({ title, isModal = false, trailing }: StackHeaderPro
         variant="cardTitle"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}

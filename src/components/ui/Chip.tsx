@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** At the default text size. */
+const MAX_WIDTH = 240;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -15,11 +19,12 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 
 export function Chip({ label, isSelected, leading, trailing, style, ...props }: ChipProps) {
   const styles = useStyles();
+  const maxWidth = MAX_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selectedChip, style]}
+      style={[styles.chip, { maxWidth }, isSelected && styles.selectedChip, style]}
       {...props}
     >
       {leading}
@@ -41,7 +46,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.s,
-    maxWidth: 240,
     paddingHorizontal: spacing.l + spacing.xxs,
     borderRadius: radii.pill,
     borderWidth: 1,

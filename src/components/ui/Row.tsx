@@ -1,12 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { iconSizes, sizes, spacing, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Above this text scale, a value beside the title would split the title's words. */
+const MAX_INLINE_VALUE_SCALE = 1.4;
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -35,6 +38,7 @@ export function Row({
   style,
   ...props
 }: RowProps) {
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_SCALE;
   const content = (
     <>
       {leading}
@@ -52,8 +56,9 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {value && !isValueInline && <Text color="mutedText">{value}</Text>}
       </View>
-      {value && (
+      {value && isValueInline && (
         <Text color="mutedText" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

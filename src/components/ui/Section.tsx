@@ -22,7 +22,7 @@ export function Section({ title, note, action, children }: SectionProps) {
           {title}
         </Text>
         {note && (
-          <Text variant="small" color="mutedText">
+          <Text variant="small" color="mutedText" align="right" style={styles.note}>
             {note}
           </Text>
         )}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },
+  note: { maxWidth: '60%' },
   // The negative margin keeps the 44-point target from making the title row taller.
   action: { justifyContent: 'center', alignItems: 'flex-end', marginVertical: -spacing.l },
 });

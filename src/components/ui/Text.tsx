@@ -18,7 +18,7 @@ interface TextProps extends NativeTextProps {
 
 /** Titles are already large, so they scale less than body text, as the system's own titles do. */
 const TITLE_VARIANTS: TextVariant[] = ['display', 'pageTitle', 'heading'];
-const MAX_TITLE_SCALE = 1.4;
+export const MAX_TITLE_SCALE = 1.4;
 
 export function Text({
   variant = 'default',

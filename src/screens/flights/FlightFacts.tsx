@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { MAX_TITLE_SCALE, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { getArrival, getDeparture, type FlightDetails } from '@/utils/flightSchedule';
@@ -29,7 +29,7 @@ export function FlightFacts({ flight }: { flight: FlightDetails }) {
           <Text variant="caption" color="secondaryText" align="center">
             {label}
           </Text>
-          <Text variant="cardTitle" align="center">
+          <Text variant="cardTitle" align="center" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {value}
           </Text>
         </View>
