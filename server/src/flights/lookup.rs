@@ -27,17 +27,20 @@ pub struct LookupParameters {
     responses(
         (status = OK, description = "One or more legs", body = FlightLookup),
         (status = NOT_FOUND, description = "`flight_not_found`", body = ErrorBody),
+        (status = TOO_MANY_REQUESTS, description = "`rate_limited`", body = ErrorBody),
         (status = SERVICE_UNAVAILABLE, description = "`flight_source_unavailable`", body = ErrorBody),
     ))]
 pub async fn look_up_flight(
     State(state): State<AppState>,
-    _session: Session,
+    session: Session,
     Query(parameters): Query<LookupParameters>,
 ) -> ApiResult<Json<FlightLookup>> {
     let number = parameters
         .flight_iata
         .parse::<FlightNumber>()
         .map_err(|error| ApiError::invalid_field("flightIata", error.to_string()))?;
+    // A flight source usually charges for each lookup.
+    state.rate_limits.flight_lookups.acquire(session.user_id)?;
     let lookup = state
         .flight_lookups
         .get_lookup(&number, parameters.date)

@@ -113,3 +113,16 @@ async fn followers_of_a_flight_share_one_lookup() {
 
     assert_eq!(server.flight_source.lookup_count.load(Ordering::Relaxed), 1);
 }
+
+#[tokio::test]
+async fn lookups_per_account_are_limited() {
+    let server = TestServer::start().await;
+    let owner = server.sign_up().await;
+    for _ in 0..100 {
+        look_up_flight(&owner, "AF1234").await.expect_status(200);
+    }
+
+    look_up_flight(&owner, "AF1234")
+        .await
+        .assert_error(429, "rate_limited");
+}
