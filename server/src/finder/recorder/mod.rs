@@ -16,7 +16,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::tags::TagCode;
 
 /// While one batch waits for its commit, others use the database. A higher count shrinks batches.
-const MAX_CONCURRENT_BATCH_COUNT: usize = 4;
+const MAX_CONCURRENT_BATCH_COUNT: usize = 3;
 const MAX_BATCH_SIZE: usize = 64;
 const QUEUE_CAPACITY: usize = 1024;
 const LOCK_RETRY_DELAY: Duration = Duration::from_millis(20);
