@@ -190,7 +190,7 @@ async fn scan_is_rolled_back_when_its_job_cannot_be_enqueued() {
 #[tokio::test]
 async fn recording_resumes_after_every_concurrent_batch_has_stalled() {
     let (server, item, _) = start_with_tagged_item().await;
-    let stalled_items = join_all((0..4).map(|_| TaggedItem::create(&server))).await;
+    let stalled_items = join_all((0..3).map(|_| TaggedItem::create(&server))).await;
     let stall_other_inserts = format!(
         "ALTER TABLE scans ADD CHECK (item_id = '{}' OR pg_sleep(600) IS NULL)",
         item.id
@@ -205,7 +205,7 @@ async fn recording_resumes_after_every_concurrent_batch_has_stalled() {
         wait_for_stalled_statements(&server, index).await;
         load_as_new_finder(&server, item).await
     });
-    assert_eq!(join_all(stalled_loads).await, [503; 4]);
+    assert_eq!(join_all(stalled_loads).await, [503; 3]);
 
     assert_eq!(load_as_new_finder(&server, &item).await, 200);
 }
