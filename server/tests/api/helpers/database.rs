@@ -25,17 +25,16 @@ impl TestDatabase {
 impl Drop for TestDatabase {
     fn drop(&mut self) {
         let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
-        // The test's runtime cannot be blocked on from inside, so another thread runs its own.
-        let cleanup = std::thread::spawn(move || {
+        // DROP DATABASE waits for connections that are still authenticating, and those need the
+        // test's runtime. A blocking task leaves it free, and it awaits a started one at shutdown.
+        let (start_sender, start_receiver) = std::sync::mpsc::channel();
+        tokio::task::spawn_blocking(move || {
+            start_sender.send(()).ok();
             let mut builder = tokio::runtime::Builder::new_current_thread();
-            builder
-                .enable_all()
-                .build()
-                .unwrap()
-                .block_on(execute_statement(statement));
+            let runtime = builder.enable_all().build().unwrap();
+            runtime.block_on(execute_statement(statement));
         });
-        // A second panic would abort the process and hide the test's own failure.
-        let _ = cleanup.join();
+        start_receiver.recv().ok();
     }
 }
 
