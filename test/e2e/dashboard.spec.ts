@@ -42,9 +42,9 @@ test('the Dashboard renders from the cache while the server does not respond', a
 });
 
 test('the offline banner gives the time of the last sync', async ({ page, phone, owner }) => {
-  await owner.createItem({ name: 'Ski bag' });
   await phone.openApp(owner);
-  await expect(page.getByText('Ski bag')).toBeVisible();
+  // The empty state appears only once the first sync is complete.
+  await expect(page.getByText('Add your first item')).toBeVisible();
 
   await phone.updateSettings({ network: 'offline' });
 
@@ -68,4 +68,31 @@ test('an owner with no alert channel and no shared contact is warned', async ({
   await phone.openApp(owner, { notificationPermission: 'denied' });
 
   await expect(page.getByText('A finder can’t reach you')).toBeVisible();
+});
+
+test('going offline during the first sync shows the banner above the items', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  await owner.createItem({ name: 'Ski bag' });
+  await page.route('**/api/v1/tracker', (route) => route.abort());
+  await phone.openApp(owner);
+  await expect(page.getByText('Ski bag')).toBeVisible();
+
+  await phone.updateSettings({ network: 'offline' });
+
+  await expect(page.getByText('Not synced yet')).toBeVisible();
+});
+
+test('the Dashboard on a new phone asks for the notification permission', async ({
+  page,
+  phone,
+  owner,
+}) => {
+  await phone.openApp(owner, { notificationPermission: 'undetermined' });
+
+  await pressButton(page, 'Allow notifications');
+
+  await expect.poll(() => owner.getAccount()).toMatchObject({ pushTokens: [owner.pushToken] });
 });

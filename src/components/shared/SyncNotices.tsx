@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/DateFormatterProvider';
-import { useActions, useRejectedOperations, useSyncStatus } from '@/store';
+import { useActions, useRejectedOperations, useSyncStatus, useUserState } from '@/store';
 
 interface SyncNoticesProps {
   /** Limits the rejected-change notice to the writes under this key, such as `items/{id}`. */
@@ -35,8 +35,10 @@ function OfflineNotice() {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
   const { isOffline, syncError, loadError, lastSyncAt, pendingCount } = useSyncStatus();
-  // With nothing cached, the screen's error state already names the cause.
-  if (loadError || !(isOffline || syncError)) return null;
+  const hasItems = useUserState(({ view }) => view.items.length > 0);
+  // With nothing to list, the screen's error state already names the cause.
+  const isErrorStateShown = loadError !== null && !hasItems;
+  if (isErrorStateShown || !(isOffline || syncError)) return null;
 
   const titleParts = [
     t(isOffline ? 'sync.offline' : 'sync.unavailable'),

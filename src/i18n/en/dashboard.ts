@@ -18,6 +18,10 @@ export const dashboard = {
     unassigned: 'Choose an item for your tracker',
     unregistered: 'Have a tracker? Set it up',
   },
+  permission: {
+    title: 'Get alerts on this phone',
+    message: 'Know the moment someone scans one of your tags.',
+  },
   unreachable: {
     title: 'A finder can’t reach you',
     message: 'You get no alerts and share no contact, so you could miss a scan.',

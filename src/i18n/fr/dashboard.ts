@@ -21,6 +21,10 @@ export const dashboard: Translation<typeof english> = {
     unassigned: 'Choisissez un objet pour votre traceur',
     unregistered: 'Vous avez un traceur ? Configurez-le',
   },
+  permission: {
+    title: 'Recevez les alertes sur ce téléphone',
+    message: 'Soyez prévenu dès qu’une de vos étiquettes est scannée.',
+  },
   unreachable: {
     title: 'Impossible de vous joindre',
     message: 'Sans alerte ni coordonnée partagée, vous risquez de manquer un scan.',

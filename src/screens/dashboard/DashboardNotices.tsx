@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NotificationPermissionNotice } from '@/components/shared/NotificationPermissionNotice';
 import { SyncNotices } from '@/components/shared/SyncNotices';
 import { Notice } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
@@ -16,18 +17,30 @@ export function DashboardNotices({ hasItems }: { hasItems: boolean }) {
   return (
     <View style={styles.notices}>
       <SyncNotices />
-      <UnreachableNotice />
+      <AlertChannelNotice />
       {hasItems && <TrackerBanner />}
     </View>
   );
 }
 
-function UnreachableNotice() {
+function AlertChannelNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
   const serviceInfo = useServiceInfo();
-  const { permission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  // An owner who signs in on a new phone skips onboarding, and so its permission prompt.
+  if (permission === 'undetermined' && account.notificationsEnabled && serviceInfo?.hasPush) {
+    return (
+      <NotificationPermissionNotice
+        title={t('dashboard.permission.title')}
+        message={t('dashboard.permission.message')}
+        permission={permission}
+        requestPermission={requestPermission}
+      />
+    );
+  }
   if (permission === null || isOwnerReachable(account, permission, serviceInfo)) return null;
 
   return (
