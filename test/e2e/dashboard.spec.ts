@@ -1,4 +1,4 @@
-import { expect, getButton, getHeading, getTagUrl, test } from './support';
+import { expect, getButton, getHeading, getTagUrl, pressButton, test } from './support';
 
 test('acceptance check 1: a new account sees the empty state and the Add item button', async ({
   page,
