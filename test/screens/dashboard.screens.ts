@@ -56,3 +56,13 @@ defineScenario(
     await capture('empty');
   },
 );
+
+defineScenario('dashboard on a new phone', async ({ page, phone, createOwner, t, capture }) => {
+  const owner = await createOwner();
+  const item = await owner.createTaggedItem();
+
+  await phone.openApp(owner, { notificationPermission: 'undetermined' });
+  await expect(page.getByText(t('dashboard.permission.title'))).toBeVisible();
+  await expect(page.getByText(item.name)).toBeVisible();
+  await capture('permission-undetermined');
+});
